@@ -1,0 +1,1 @@
+"""SumTick's server: adult sign-in and email delivery."""

@@ -1,0 +1,1 @@
+"""Composition of outgoing messages and their transfer to the SMTP server."""

@@ -1,0 +1,7 @@
+"""The body of a successful health check."""
+
+from marshmallow import Schema, fields, validate
+
+
+class HealthSchema(Schema):
+    status = fields.String(required=True, validate=validate.OneOf(["ok"]))

@@ -1,0 +1,1 @@
+"""Test utilities. The benchmark and the development scripts use them too."""
