@@ -1,0 +1,72 @@
+import { calculateAnswer, OPERATIONS } from './operations';
+
+/** "1 test", "2 tests" */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "1:08" */
+export function formatDuration(totalSeconds) {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}
+
+/** "1 minute 8 seconds" */
+export function formatSpokenDuration(totalSeconds) {
+  const minutes = Math.floor(totalSeconds / 60);
+  const secondsText = formatCount(totalSeconds % 60, 'second');
+  return minutes === 0 ? secondsText : `${formatCount(minutes, 'minute')} ${secondsText}`;
+}
+
+/** "18/20" */
+export function formatScore({ correctCount, settings }) {
+  return `${correctCount}/${settings.problemCount}`;
+}
+
+/** "16.2" */
+export function formatRate(perMinute) {
+  return perMinute.toFixed(1);
+}
+
+/** "12 − 5" */
+export function formatProblem({ a, b, op }) {
+  return `${a} ${OPERATIONS[op].symbol} ${b}`;
+}
+
+/** "12 minus 5" */
+export function formatSpokenProblem({ a, b, op }) {
+  return `${a} ${OPERATIONS[op].spokenSymbol} ${b}`;
+}
+
+/** "0 to 10" */
+export function formatRange({ minOperand, maxOperand }) {
+  return `${minOperand} to ${maxOperand}`;
+}
+
+/** "2 min" */
+export function formatTimer({ timerSeconds }) {
+  return timerSeconds === null ? 'No timer' : `${timerSeconds / 60} min`;
+}
+
+/** "Addition · 0 to 10 · 2 min" */
+export function formatSettings(settings) {
+  const { title } = OPERATIONS[settings.operation];
+  return [title, formatRange(settings), formatTimer(settings)].join(' · ');
+}
+
+/** "7 plus 8, answered 14, wrong" */
+export function formatSpokenResult(problem) {
+  const answerText = problem.given === null ? 'no answer' : `answered ${problem.given}`;
+  const resultTexts = {
+    correct: `${answerText}, right`,
+    wrong: `${answerText}, wrong`,
+    unanswered: answerText,
+    corrected: `${answerText}, corrected to ${calculateAnswer(problem)}`,
+  };
+  return `${formatSpokenProblem(problem)}, ${resultTexts[problem.state]}`;
+}
+
+/** "20 problems · Addition · 0 to 10 · 2 min" */
+export function formatFullSettings(settings) {
+  return `${settings.problemCount} problems · ${formatSettings(settings)}`;
+}

@@ -1,0 +1,49 @@
+import { FREE_OPERATION, isOperationLocked } from './operations';
+
+export const PROBLEM_COUNT_LIMITS = { min: 5, max: 100, step: 5 };
+export const OPERAND_LIMITS = { min: 0, max: 20 };
+export const TIMER_MINUTES_LIMITS = { min: 1, max: 10 };
+
+export const INITIAL_TEST_SETTINGS = {
+  operation: 'add',
+  problemCount: 20,
+  minOperand: 0,
+  maxOperand: 10,
+  timerSeconds: 120,
+  instantFeedback: true,
+};
+
+/** Returns the message that explains why the range allows no test, or null. */
+export function getRangeError({ operation, minOperand, maxOperand }) {
+  if (minOperand > maxOperand) {
+    return 'Minimum must not exceed maximum';
+  }
+  if (operation === 'div' && maxOperand === 0) {
+    return 'Division needs a maximum of at least 1';
+  }
+  return null;
+}
+
+export function areSettingsValid(settings) {
+  return getRangeError(settings) === null;
+}
+
+/** Falls back to addition when `settings.operation` is locked. */
+export function restrictToEntitlement(settings, fullVersion) {
+  if (isOperationLocked(settings.operation, fullVersion)) {
+    return { ...settings, operation: FREE_OPERATION };
+  }
+  return settings;
+}
+
+/** Returns a string that is equal for settings with equal values, whatever their `id`. */
+export function getSettingsKey(settings) {
+  return [
+    settings.operation,
+    settings.problemCount,
+    settings.minOperand,
+    settings.maxOperand,
+    settings.timerSeconds,
+    settings.instantFeedback,
+  ].join();
+}
