@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createAudio } from './audio';
+import { createUnavailableBilling } from './billing';
+
+/** Returns the production implementation of everything through which the app does I/O. */
+export function createServices() {
+  return {
+    audio: createAudio(),
+    billing: createUnavailableBilling(),
+    storage: AsyncStorage,
+  };
+}

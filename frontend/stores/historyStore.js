@@ -1,0 +1,112 @@
+import { createStore } from 'zustand';
+
+import { findNewUnlocks } from '../domain/achievements';
+import { correctProblem } from '../domain/corrections';
+import { abandonTest, advanceClock, isInProgress } from '../domain/testLifecycle';
+import { addTestToStats } from '../domain/testStats';
+import { createMutex } from './mutex';
+
+/**
+ * Every stored test. A test is active until it ends and is archived into the history. An active
+ * test that was found at launch and is not yet resumed is the student's `interruptedTest`.
+ */
+export function createHistoryStore({ repository, studentStore }) {
+  // Changes read a page and write it back, so they must not interleave.
+  const runExclusive = createMutex();
+  const { setStudentFields } = studentStore.getState();
+  const getStudent = (profileId) => studentStore.getState().students[profileId];
+
+  return createStore((set) => {
+    function publishChange(profileId, studentFields) {
+      setStudentFields(profileId, studentFields);
+      set(({ revision }) => ({ revision: revision + 1 }));
+    }
+
+    async function archiveTest(test) {
+      const student = getStudent(test.profileId);
+      const stats = addTestToStats(student.historyIndex.stats, test);
+      const newUnlocks = findNewUnlocks({
+        test,
+        stats,
+        unlocks: student.unlocks,
+        unlockedAt: test.finishedAt,
+      });
+      const unlocks = [...student.unlocks, ...newUnlocks];
+      const { pageCount } = student.historyIndex;
+      const historyIndex = await repository.archiveTest(test, { pageCount, stats, unlocks });
+      publishChange(test.profileId, { historyIndex, unlocks, interruptedTest: null });
+      return { newUnlocks };
+    }
+
+    async function archiveEndedTests() {
+      const endedTests = Object.values(studentStore.getState().students)
+        .filter((student) => student.interruptedTest)
+        .map((student) => advanceClock(student.interruptedTest, Date.now(), 'hidden'))
+        .filter((test) => !isInProgress(test));
+      await Promise.all(endedTests.map(archiveTest));
+    }
+
+    async function abandonInterruptedTest(profileId) {
+      const { interruptedTest } = getStudent(profileId);
+      if (interruptedTest) {
+        await archiveTest(abandonTest(advanceClock(interruptedTest, Date.now(), 'hidden')));
+      }
+    }
+
+    async function submitCorrection({ profileId, testId, problemIndex, answer }) {
+      const storedTest = await repository.readTest(profileId, testId);
+      if (!storedTest) {
+        publishChange(profileId, {});
+        return { newUnlocks: [] };
+      }
+      const test = correctProblem(storedTest, { problemIndex, answer });
+      const student = getStudent(profileId);
+      const newUnlocks = findNewUnlocks({
+        test,
+        stats: student.historyIndex.stats,
+        unlocks: student.unlocks,
+        unlockedAt: new Date().toISOString(),
+      });
+      const unlocks = [...student.unlocks, ...newUnlocks];
+      await repository.updateArchivedTest(test, { unlocks });
+      publishChange(profileId, { unlocks });
+      return { newUnlocks };
+    }
+
+    async function deleteTest(summary) {
+      const student = getStudent(summary.profileId);
+      const historyIndex = await repository.deleteArchivedTest(summary, student.historyIndex);
+      publishChange(summary.profileId, { historyIndex });
+    }
+
+    return {
+      /** Increases whenever an archived test is added, corrected or deleted. */
+      revision: 0,
+
+      /** Resolves to the test with its problems, or to null when it is unreadable. */
+      loadTest: repository.readTest,
+
+      /** Resolves to `{ summaries, hasMore, hasUnreadablePage }`, newest first. */
+      loadSummaries(profileId, { limit, filter }) {
+        const { pageCount } = getStudent(profileId).historyIndex;
+        return repository.readSummaries({ profileId, pageCount, limit, filter });
+      },
+
+      addActiveTest(test) {
+        const student = getStudent(test.profileId);
+        const profile = { ...student.profile, lastUsedSettings: test.settings };
+        const historyIndex = repository.addActiveTest(test, { ...student, profile });
+        setStudentFields(test.profileId, { profile, historyIndex });
+      },
+
+      saveActiveTest: repository.saveActiveTest,
+      markTestResumed: (test) => setStudentFields(test.profileId, { interruptedTest: null }),
+      abandonInterruptedTest: (profileId) => runExclusive(() => abandonInterruptedTest(profileId)),
+      archiveTest: (test) => runExclusive(() => archiveTest(test)),
+      /** Archives the interrupted tests that have ended, by timeout or before a kill. */
+      archiveEndedTests: () => runExclusive(archiveEndedTests),
+      submitCorrection: (correction) => runExclusive(() => submitCorrection(correction)),
+      deleteTest: (summary) => runExclusive(() => deleteTest(summary)),
+    };
+  });
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+
+import { createDefaultSettingsFields, createProfile } from '../domain/profile';
+
+function indexByProfileId(students) {
+  return Object.fromEntries(students.map((student) => [student.profile.id, student]));
+}
+
+export function createStudentStore(repository) {
+  return createStore((set, get) => {
+    function mergeStudents(students) {
+      set({ students: { ...get().students, ...indexByProfileId(students) } });
+    }
+
+    return {
+      /** `{ profile, unlocks, historyIndex, interruptedTest }` by profile id. */
+      students: {},
+
+      async load() {
+        set({ students: indexByProfileId(await repository.readStudents()) });
+      },
+
+      /** @param {{ name: string, color: string }[]} drafts */
+      addProfiles(drafts) {
+        const profiles = drafts.map(({ name, color }) =>
+          createProfile({ id: randomUUID(), name, color, nowMs: Date.now() }),
+        );
+        mergeStudents(repository.addStudents(profiles, Object.keys(get().students)));
+      },
+
+      /** Sets the same `fields` on each profile. */
+      updateProfiles(profileIds, fields) {
+        const students = profileIds
+          .map((profileId) => get().students[profileId])
+          .map((student) => ({ ...student, profile: { ...student.profile, ...fields } }));
+        repository.saveProfiles(students.map((student) => student.profile));
+        mergeStudents(students);
+      },
+
+      saveDefaultSettings(profileIds, settings) {
+        get().updateProfiles(profileIds, createDefaultSettingsFields(settings, randomUUID()));
+      },
+
+      deleteProfile(profileId) {
+        const { [profileId]: deletedStudent, ...students } = get().students;
+        repository.deleteStudent(profileId, Object.keys(students));
+        set({ students });
+      },
+
+      /** Updates a student in memory with `fields` that the caller has already persisted. */
+      setStudentFields(profileId, fields) {
+        mergeStudents([{ ...get().students[profileId], ...fields }]);
+      },
+    };
+  });
+}
