@@ -1,0 +1,14 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SPACING, useColors } from '../theme';
+
+export default function LoadingState() {
+  const { primary } = useColors();
+  return (
+    <ActivityIndicator aria-label="Loading" size="large" color={primary} style={styles.indicator} />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexGrow: 1, padding: SPACING.xxl },
+});
