@@ -1,0 +1,82 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Grid from '../../../components/Grid';
+import NewAchievementsCard from '../../../components/NewAchievementsCard';
+import ProblemGrid from '../../../components/ProblemGrid';
+import Screen from '../../../components/Screen';
+import StatCard from '../../../components/StatCard';
+import { formatDuration, formatRate, formatSpokenDuration } from '../../../domain/formatting';
+import { calculateProblemsPerMinute, countUncorrected } from '../../../domain/scoring';
+import useAdultNavigation from '../../../hooks/useAdultNavigation';
+import useLayout from '../../../hooks/useLayout';
+import useStudent from '../../../hooks/useStudent';
+import useTest from '../../../hooks/useTest';
+import { useTestRunStore } from '../../../stores';
+import { SPACING } from '../../../theme';
+import ScoreCard from './ScoreCard';
+
+export default function ResultsScreen({ navigation, route }) {
+  const { profileId } = route.params;
+  const { profile } = useStudent(profileId);
+  const endedTest = useTestRunStore((state) => state.test);
+  const outcome = useTestRunStore((state) => state.outcome);
+  const testParams = { profileId, testId: endedTest.id };
+  // The stored test includes the corrections that the student makes in Review.
+  const test = useTest(testParams) ?? endedTest;
+  const openAdultScreen = useAdultNavigation();
+  const { isNarrow } = useLayout();
+
+  const actions = [
+    { label: 'Review', icon: 'pencil', onPress: () => navigation.navigate('Review', testParams) },
+    { label: 'Email', icon: 'mail', onPress: () => openAdultScreen('EmailResults', testParams) },
+    { label: 'Print', icon: 'print', onPress: () => openAdultScreen('Print', testParams) },
+  ];
+
+  const footer = (
+    <>
+      <Grid columnCount={3} gap={SPACING.sm}>
+        {actions.map(({ label, icon, onPress }) => (
+          <Button
+            key={label}
+            label={label}
+            icon={isNarrow ? null : icon}
+            variant="secondary"
+            isSmall
+            onPress={onPress}
+          />
+        ))}
+      </Grid>
+      <Button label="Done" onPress={() => navigation.popTo('Home', { profileId })} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ScoreCard test={test} profile={profile} />
+      <Grid columnCount={3} gap={SPACING.sm}>
+        <StatCard
+          label="Time used"
+          value={formatDuration(test.elapsedSeconds)}
+          spokenValue={formatSpokenDuration(test.elapsedSeconds)}
+        />
+        <StatCard label="Per minute" value={formatRate(calculateProblemsPerMinute(test))} />
+        <StatCard label="To correct" value={countUncorrected(test)} />
+      </Grid>
+      <NewAchievementsCard unlocks={outcome.newUnlocks} />
+      <Card style={styles.answers}>
+        <AppText role="heading" variant="label" tone="neutral" style={styles.answersTitle}>
+          Your answers
+        </AppText>
+        <ProblemGrid problems={test.problems} />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { padding: SPACING.md },
+  answersTitle: { marginTop: 2, marginLeft: SPACING.xs },
+});

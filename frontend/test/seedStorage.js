@@ -1,0 +1,81 @@
+import { findNewUnlocks } from '../domain/achievements';
+import { createProfile, PROFILE_COLORS } from '../domain/profile';
+import { createRange } from '../domain/range';
+import { summarizeTest } from '../domain/testLifecycle';
+import { addTestToStats, EMPTY_TEST_STATS } from '../domain/testStats';
+import { createDatabase } from '../storage/database';
+import { createRecipientRepository } from '../storage/deviceRepositories';
+import { createHistoryIndexChange } from '../storage/historyIndex';
+import { getUnlocksKey } from '../storage/keys';
+import { createStudentRepository } from '../storage/studentRepository';
+import { createPageChange, PAGE_SIZE } from '../storage/summaryPages';
+import { createTestChange } from '../storage/testRecord';
+import { createSetChange } from '../storage/writeQueue';
+import { buildActiveTest, buildFinishedTest, createSequentialId } from './builders';
+import { createFakeStorage } from './fakes/storage';
+
+function replayTests(tests) {
+  let stats = EMPTY_TEST_STATS;
+  const unlocks = [];
+  for (const test of tests) {
+    stats = addTestToStats(stats, test);
+    unlocks.push(...findNewUnlocks({ test, stats, unlocks, unlockedAt: test.finishedAt }));
+  }
+  return { stats, unlocks };
+}
+
+/** Produces what archiving each test in turn would, but writes every page only once. */
+function createHistoryChanges(profileId, student) {
+  const tests = (student.tests ?? []).map((options, index) => ({
+    ...buildFinishedTest({ ...options, profileId }),
+    pageIndex: Math.floor(index / PAGE_SIZE),
+  }));
+  const activeTest = student.activeTest && buildActiveTest({ ...student.activeTest, profileId });
+  const { stats, unlocks } = replayTests(tests);
+  const pageCount = Math.ceil(tests.length / PAGE_SIZE);
+  const getPage = (index) =>
+    tests.slice(index * PAGE_SIZE, (index + 1) * PAGE_SIZE).map(summarizeTest);
+
+  return [
+    ...[...tests, activeTest].filter(Boolean).map(createTestChange),
+    ...createRange(0, pageCount - 1).map((index) =>
+      createPageChange(profileId, index, getPage(index)),
+    ),
+    createSetChange(getUnlocksKey(profileId), unlocks),
+    createHistoryIndexChange(profileId, { activeTestId: activeTest?.id ?? null, pageCount, stats }),
+  ];
+}
+
+/**
+ * Returns a fake storage that holds the given data.
+ *
+ * @param data.students `{ name, profileFields, tests, activeTest }` each, where `tests` (oldest
+ *   first) and `activeTest` are builder options.
+ * @param data.recipients `{ email, label }` each.
+ */
+export async function createSeededStorage({ students = [], recipients = [] }) {
+  const storage = createFakeStorage();
+  const database = createDatabase(storage);
+  await database.open();
+
+  const profiles = students.map(({ name, profileFields }, index) => {
+    const color = PROFILE_COLORS[index % PROFILE_COLORS.length];
+    return {
+      ...createProfile({ id: createSequentialId(), name, color, nowMs: Date.now() }),
+      ...profileFields,
+    };
+  });
+  createStudentRepository(database).addStudents(profiles, []);
+  createRecipientRepository(database).save(
+    recipients.map((recipient) => ({ id: createSequentialId(), ...recipient })),
+  );
+  await database.flush();
+
+  for (const [index, student] of students.entries()) {
+    createHistoryChanges(profiles[index].id, student).forEach((change) =>
+      database.commit([change]),
+    );
+    await database.flush();
+  }
+  return storage;
+}
