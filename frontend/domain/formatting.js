@@ -66,7 +66,23 @@ export function formatSpokenResult(problem) {
   return `${formatSpokenProblem(problem)}, ${resultTexts[problem.state]}`;
 }
 
-/** "20 problems · Addition · 0 to 10 · 2 min" */
+/** "Addition · 20 problems" and, on a second line, "0 to 10 · 2 min" */
 export function formatFullSettings(settings) {
-  return `${settings.problemCount} problems · ${formatSettings(settings)}`;
+  const { title } = OPERATIONS[settings.operation];
+  return [
+    `${title} · ${settings.problemCount} problems`,
+    `${formatRange(settings)} · ${formatTimer(settings)}`,
+  ].join('\n');
+}
+
+/** "1:14 of 2:00", or "1:14" for an untimed test */
+export function formatTimeUsed({ elapsedSeconds, settings: { timerSeconds } }) {
+  const elapsedText = formatDuration(elapsedSeconds);
+  return timerSeconds === null ? elapsedText : `${elapsedText} of ${formatDuration(timerSeconds)}`;
+}
+
+/** "7 + 8, 9 + 6 and 4 more" */
+export function formatShortList(items) {
+  const text = items.slice(0, 2).join(', ');
+  return items.length > 2 ? `${text} and ${items.length - 2} more` : text;
 }

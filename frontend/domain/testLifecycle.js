@@ -35,9 +35,13 @@ export function isInProgress(test) {
   return test.status === 'in_progress';
 }
 
-/** Returns the first problem that was neither answered nor skipped, if any. */
+/** Whether the student answered or skipped the problem before the test ended. */
+export function isReached(problem) {
+  return problem.responseTimeMs !== null;
+}
+
 export function findCurrentProblem(test) {
-  return test.problems.find((problem) => problem.responseTimeMs === null);
+  return test.problems.find((problem) => !isReached(problem));
 }
 
 /** Returns null for an untimed test. */
@@ -113,4 +117,9 @@ export function abandonTest(test) {
 /** Returns the fields that lists need, which excludes the problems. */
 export function summarizeTest({ problems, clock, ...summary }) {
   return summary;
+}
+
+/** Returns when an archived test ended or, if it was abandoned, when it started. */
+export function getTestDate({ finishedAt, startedAt }) {
+  return finishedAt ?? startedAt;
 }

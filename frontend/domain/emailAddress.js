@@ -1,0 +1,28 @@
+const MAX_ADDRESS_LENGTH = 254;
+const MAX_LOCAL_PART_LENGTH = 64;
+
+// The server applies the same rule: ASCII, an unquoted local part and a dotted domain.
+const ATOM = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+";
+const DOMAIN_LABEL = '[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?';
+const TOP_LEVEL_LABEL = '[a-z][a-z0-9-]{0,61}[a-z0-9]';
+const ADDRESS_PATTERN = new RegExp(
+  `^${ATOM}(?:\\.${ATOM})*@(?:${DOMAIN_LABEL}\\.)+${TOP_LEVEL_LABEL}$`,
+);
+// Mail software would decode a local part that contains this to a different address.
+const ENCODED_WORD_START = '=?';
+
+export const INVALID_ADDRESS_MESSAGE = 'Enter a valid email address, like name@example.com';
+
+export function normalizeAddress(text) {
+  return text.trim().toLowerCase();
+}
+
+/** @param address A normalized address. */
+export function isValidAddress(address) {
+  return (
+    address.length <= MAX_ADDRESS_LENGTH &&
+    address.indexOf('@') <= MAX_LOCAL_PART_LENGTH &&
+    !address.includes(ENCODED_WORD_START) &&
+    ADDRESS_PATTERN.test(address)
+  );
+}
