@@ -15,6 +15,8 @@ const DEVICES = {
 /** Each state has the preview's URL `query` and, optionally, a function `open(page)`. */
 const STATES = {
   ...require('./testTakingStates'),
+  ...require('./historyStates'),
+  ...require('./adultStates'),
 };
 
 for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {

@@ -1,6 +1,7 @@
 const { expect } = require('@playwright/test');
 
 const SPOKEN_PROBLEM_PATTERN = /^(\d+) (plus|minus|times|divided by) (\d+)$/;
+const TEST_ROW_PATTERN = /^\d+\/\d+, /;
 
 const SOLVERS = {
   plus: (a, b) => a + b,
@@ -49,10 +50,25 @@ async function answerProblems(page, { count, wrongCount = 0 }) {
   }
 }
 
+/** Opens Review for the newest test of the student whose name starts with `studentName`. */
+function openLatestTest(page, studentName) {
+  return pressButtons(page, new RegExp(`^${studentName}`), /^History/, TEST_ROW_PATTERN);
+}
+
+/** Opens Mia's Settings, then presses the named buttons in turn. */
+async function openSettings(page, ...buttonNames) {
+  await pressButtons(page, /^Mia,/);
+  await pressGatedButton(page, /^Settings/);
+  await pressButtons(page, ...buttonNames);
+}
+
 module.exports = {
+  TEST_ROW_PATTERN,
   answerProblems,
   getButton,
   holdGateLock,
+  openLatestTest,
+  openSettings,
   pressButtons,
   pressGatedButton,
   readAnswer,

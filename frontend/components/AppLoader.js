@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import useBackgroundSync from '../hooks/useBackgroundSync';
 import { useLifecycleStore } from '../stores';
 import { FONT_ASSETS } from '../theme';
 import ErrorBoundary from './ErrorBoundary';
@@ -14,13 +15,15 @@ SplashScreen.preventAutoHideAsync();
 /** Renders `children` once the fonts and the stored data are loaded. */
 export default function AppLoader({ children }) {
   const status = useLifecycleStore((state) => state.status);
-  const launchApp = useLifecycleStore((state) => state.launchApp);
+  const loadStores = useLifecycleStore((state) => state.loadStores);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
 
+  useBackgroundSync();
+
   useEffect(() => {
-    launchApp();
-  }, [launchApp]);
+    loadStores();
+  }, [loadStores]);
 
   useEffect(() => {
     if (!isLoading) {
@@ -44,9 +47,9 @@ export default function AppLoader({ children }) {
       <FullScreenMessage
         title="Couldn't open your saved data"
         message="Nothing was changed. Try again, or restart this device."
-        action={{ label: 'Try again', icon: 'refresh', onPress: launchApp }}
+        action={{ label: 'Try again', icon: 'refresh', onPress: loadStores }}
       />
     );
   }
-  return <ErrorBoundary onReset={launchApp}>{children}</ErrorBoundary>;
+  return <ErrorBoundary onReset={loadStores}>{children}</ErrorBoundary>;
 }

@@ -1,7 +1,17 @@
+import DefaultTestScreen from '../screens/adult/DefaultTest/DefaultTestScreen';
+import PrintScreen from '../screens/adult/Print/PrintScreen';
 import ProfileEditorScreen from '../screens/adult/ProfileEditor/ProfileEditorScreen';
+import RecipientEditorScreen from '../screens/adult/RecipientEditor/RecipientEditorScreen';
+import RecipientsScreen from '../screens/adult/Recipients/RecipientsScreen';
+import SettingsScreen from '../screens/adult/Settings/SettingsScreen';
+import UnlockScreen from '../screens/adult/Unlock/UnlockScreen';
+import AchievementsScreen from '../screens/student/Achievements/AchievementsScreen';
+import HistoryScreen from '../screens/student/History/HistoryScreen';
 import HomeScreen from '../screens/student/Home/HomeScreen';
 import ProfilesScreen from '../screens/student/Profiles/ProfilesScreen';
+import ProgressScreen from '../screens/student/Progress/ProgressScreen';
 import ResultsScreen from '../screens/student/Results/ResultsScreen';
+import ReviewScreen from '../screens/student/Review/ReviewScreen';
 import TestRunScreen from '../screens/student/TestRun/TestRunScreen';
 import TestSetupScreen from '../screens/student/TestSetup/TestSetupScreen';
 
@@ -12,8 +22,18 @@ export const STUDENT_SCREENS = {
   TestSetup: TestSetupScreen,
   TestRun: TestRunScreen,
   Results: ResultsScreen,
+  History: HistoryScreen,
+  Review: ReviewScreen,
+  Achievements: AchievementsScreen,
+  Progress: ProgressScreen,
 };
 
 export const ADULT_SCREENS = {
   ProfileEditor: ProfileEditorScreen,
+  Print: PrintScreen,
+  Settings: SettingsScreen,
+  DefaultTest: DefaultTestScreen,
+  Recipients: RecipientsScreen,
+  RecipientEditor: RecipientEditorScreen,
+  Unlock: UnlockScreen,
 };

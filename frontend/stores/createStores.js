@@ -12,6 +12,7 @@ import { createConfirmationStore } from './confirmationStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createHistoryStore } from './historyStore';
 import { createLifecycleStore } from './lifecycleStore';
+import { createPrintStore } from './printStore';
 import { createRecipientStore } from './recipientStore';
 import { createStorageStatusStore } from './storageStatusStore';
 import { createStudentStore } from './studentStore';
@@ -43,6 +44,7 @@ export function createStores(services) {
     confirmationStore: createConfirmationStore(),
     entitlementStore,
     historyStore,
+    printStore: createPrintStore(services.printer),
     recipientStore,
     storageStatusStore,
     studentStore,

@@ -16,6 +16,7 @@ export const useConfirmationStore = createStoreHook('confirmationStore');
 export const useEntitlementStore = createStoreHook('entitlementStore');
 export const useHistoryStore = createStoreHook('historyStore');
 export const useLifecycleStore = createStoreHook('lifecycleStore');
+export const usePrintStore = createStoreHook('printStore');
 export const useRecipientStore = createStoreHook('recipientStore');
 export const useStorageStatusStore = createStoreHook('storageStatusStore');
 export const useStudentStore = createStoreHook('studentStore');

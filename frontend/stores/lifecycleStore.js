@@ -20,24 +20,19 @@ export function createLifecycleStore(database, stores) {
         stores.testRunStore.getState().closeTest();
         await Promise.all(persistedStores.map((store) => store.getState().load()));
         await stores.historyStore.getState().archiveEndedTests();
-        set({ status: 'ready' });
-        return true;
+        set({ status: 'ready', hasLaunched: true });
       } catch (error) {
         set({ status: error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : 'error' });
-        return false;
       }
     }
 
     return {
       /** @type {'loading' | 'ready' | 'error' | 'unsupportedSchema'} */
       status: 'loading',
+      /** True from the first successful load on, also during a later one. */
+      hasLaunched: false,
 
-      async launchApp() {
-        if (await loadStores()) {
-          stores.entitlementStore.getState().verifyEntitlement();
-        }
-      },
-
+      loadStores,
       retrySave: database.flush,
 
       async removeUnreadableRecords() {

@@ -19,6 +19,7 @@ export async function renderApp({ students, recipients, ...serviceOverrides } = 
   const services = {
     audio: { playSound: jest.fn() },
     billing: createFakeBilling(),
+    printer: { printHtml: jest.fn() },
     storage: students ? await createSeededStorage({ students, recipients }) : createFakeStorage(),
     ...serviceOverrides,
   };

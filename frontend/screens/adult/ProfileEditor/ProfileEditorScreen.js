@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import ActionRow from '../../../components/ActionRow';
 import Button from '../../../components/Button';
+import DeleteSection from '../../../components/DeleteSection';
 import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
-import Section from '../../../components/Section';
 import { getNameError, normalizeName, suggestProfileColor } from '../../../domain/profile';
 import useDeleteConfirmation from '../../../hooks/useDeleteConfirmation';
 import useSortedStudents from '../../../hooks/useSortedStudents';
@@ -69,16 +68,7 @@ export default function ProfileEditorScreen() {
       )}
       <ProfileForm draft={draft} onChange={setEditedDraft} />
       {selectedProfile && (
-        <Section>
-          <ActionRow
-            icon="trash"
-            iconTone="wrong"
-            title={`Delete ${selectedProfile.name}`}
-            titleTone="wrong"
-            hasChevron={false}
-            onPress={handleDelete}
-          />
-        </Section>
+        <DeleteSection title={`Delete ${selectedProfile.name}`} onPress={handleDelete} />
       )}
     </Screen>
   );

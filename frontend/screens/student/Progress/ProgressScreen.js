@@ -1,0 +1,44 @@
+import { useCallback } from 'react';
+
+import AppText from '../../../components/AppText';
+import Header from '../../../components/Header';
+import LoadingState from '../../../components/LoadingState';
+import NoTestsState from '../../../components/NoTestsState';
+import Screen from '../../../components/Screen';
+import { isScoredTest } from '../../../domain/scoring';
+import useHistoryQuery from '../../../hooks/useHistoryQuery';
+import ChartsCard from './ChartsCard';
+
+const CHART_QUERY = { limit: 30, filter: isScoredTest };
+
+export default function ProgressScreen({ route }) {
+  const { profileId } = route.params;
+  const result = useHistoryQuery(
+    useCallback((history) => history.loadSummaries(profileId, CHART_QUERY), [profileId]),
+  );
+  const testCount = result?.summaries.length;
+
+  const header = (
+    <Header title="Progress">
+      {testCount > 1 && (
+        <AppText variant="caption" tone="neutral" isCompact>
+          Last {testCount} tests
+        </AppText>
+      )}
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      {!result && <LoadingState />}
+      {testCount === 0 && (
+        <NoTestsState
+          title="Your chart starts here"
+          message="Finish a test to see your score and speed grow."
+          isUnreadable={result.hasUnreadablePage}
+        />
+      )}
+      {testCount > 0 && <ChartsCard summaries={result.summaries.toReversed()} />}
+    </Screen>
+  );
+}
