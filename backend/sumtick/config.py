@@ -6,6 +6,7 @@ from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 from sumtick.schemas.fields import EmailAddress
 
@@ -37,12 +38,7 @@ class ConfigError(Exception):
 
 
 class EnvironmentSchema(Schema):
-    DATABASE_URL = fields.String(
-        required=True,
-        validate=validate.Regexp(
-            r"postgres(ql)?(\+psycopg)?://", error="Must start with postgresql://."
-        ),
-    )
+    DATABASE_URL = fields.String(required=True)
     REDIS_URL = fields.Url(required=True, schemes={"redis", "rediss"}, require_tld=False)
     SECRET_KEY = fields.String(required=True, validate=validate.Length(min=32))
     PUBLIC_URL = fields.Url(required=True, schemes={"http", "https"}, require_tld=False)
@@ -67,7 +63,12 @@ class EnvironmentSchema(Schema):
 
 
 def parse_database_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    if not database_url.startswith(("postgresql://", "postgres://", "postgresql+psycopg://")):
+        raise ConfigError("DATABASE_URL must start with postgresql://")
+    try:
+        return make_url(database_url).set(drivername="postgresql+psycopg")
+    except ArgumentError:
+        raise ConfigError("DATABASE_URL is not a valid URL") from None
 
 
 def parse_environment(environment: Mapping[str, str]) -> dict[str, Any]:

@@ -2,6 +2,7 @@
 
 from sumtick.summary import Operation, Problem, ProblemState, Settings, Summary
 
+BLANK_ANSWER = "—"
 OPERATION_NAMES = {
     Operation.ADD: "Addition",
     Operation.SUB: "Subtraction",
@@ -35,6 +36,21 @@ def format_duration(total_seconds: int) -> str:
 
 def format_question(problem: Problem) -> str:
     return f"{problem.a} {OPERATION_SYMBOLS[problem.op]} {problem.b}"
+
+
+def format_latest_answer(problem: Problem) -> str:
+    if problem.state is ProblemState.CORRECTED:
+        return str(problem.answer)
+    return BLANK_ANSWER if problem.given is None else str(problem.given)
+
+
+def format_problem_line(problem: Problem) -> str:
+    label = STATE_LABELS[problem.state]
+    if problem.state is ProblemState.CORRECTED:
+        first_answer = "blank" if problem.given is None else problem.given
+        label += f", first answer {first_answer}"
+    equation = f"{format_question(problem)} = {format_latest_answer(problem)}"
+    return f"{STATE_SYMBOLS[problem.state]} {equation} ({label})"
 
 
 def format_test_date(summary: Summary) -> str:

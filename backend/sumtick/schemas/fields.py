@@ -46,6 +46,19 @@ class BoundedInteger(fields.Integer):
         )
 
 
+class BoundedList(fields.List[Any]):
+    """A required list whose length is checked before its items, so a huge one costs no time."""
+
+    def __init__(self, item_field: fields.Field[Any], min_length: int, max_length: int) -> None:
+        self.validate_length = validate.Length(min_length, max_length)
+        super().__init__(item_field, required=True, validate=self.validate_length)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self.validate_length(value)
+        return super()._deserialize(value, *args, **kwargs)
+
+
 class Text(fields.String):
     """A string without control characters. Validators receive the result of `normalize_text`."""
 

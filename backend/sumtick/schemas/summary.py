@@ -5,7 +5,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
 from sumtick.schemas.base import CamelCaseSchema
-from sumtick.schemas.fields import BoundedInteger, Text
+from sumtick.schemas.fields import BoundedInteger, BoundedList, Text
 from sumtick.summary import Operation, Problem, ProblemState, Settings, Summary
 
 MAX_NAME_LENGTH = 20
@@ -71,11 +71,7 @@ class SummarySchema(CamelCaseSchema):
     settings = fields.Nested(SettingsSchema, required=True)
     correct_count = BoundedInteger(0, MAX_PROBLEM_COUNT)
     elapsed_seconds = BoundedInteger(0, MAX_ELAPSED_SECONDS)
-    problems = fields.List(
-        fields.Nested(ProblemSchema),
-        required=True,
-        validate=validate.Length(MIN_PROBLEM_COUNT, MAX_PROBLEM_COUNT),
-    )
+    problems = BoundedList(fields.Nested(ProblemSchema), MIN_PROBLEM_COUNT, MAX_PROBLEM_COUNT)
 
     @validates_schema
     def validate_counts(self, values: dict[str, Any], **_kwargs: Any) -> None:

@@ -1,6 +1,7 @@
 """Preparation of local PostgreSQL and Redis databases."""
 
 import os
+import socket
 from urllib.parse import urlsplit
 
 import flask_migrate
@@ -20,6 +21,11 @@ from sumtick.extensions import db
 LOOPBACK_HOST = "127.0.0.1"
 
 
+def find_unused_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        return int(listener.getsockname()[1])
+
+
 def build_environment(database_name: str, redis_database_number: int) -> dict[str, str]:
     """Return variables for separate databases on the servers of DATABASE_URL and REDIS_URL."""
     database_url = parse_database_url(os.environ.get("DATABASE_URL") or "postgresql://")
@@ -34,6 +40,7 @@ def build_environment(database_name: str, redis_database_number: int) -> dict[st
         "SMTP_HOST": LOOPBACK_HOST,
         "SMTP_SECURITY": "none",
         "SENDER_ADDRESS": "mail@sumtick.example",
+        "ATTACHMENT_DIRECTORY": f"instance/{database_name}-attachments",
     }
 
 
