@@ -3,6 +3,6 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { createServices } from './services/createServices';
 
-const services = createServices();
+const services = createServices({ apiUrl: process.env.EXPO_PUBLIC_API_URL });
 
 registerRootComponent(() => <App services={services} />);

@@ -3,7 +3,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-import useBackgroundSync from '../hooks/useBackgroundSync';
 import { useLifecycleStore } from '../stores';
 import { FONT_ASSETS } from '../theme';
 import ErrorBoundary from './ErrorBoundary';
@@ -14,16 +13,19 @@ SplashScreen.preventAutoHideAsync();
 
 /** Renders `children` once the fonts and the stored data are loaded. */
 export default function AppLoader({ children }) {
-  const status = useLifecycleStore((state) => state.status);
-  const loadStores = useLifecycleStore((state) => state.loadStores);
+  const { status, loadCount, loadStores, startBackgroundSync } = useLifecycleStore();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const hasLaunched = loadCount > 0;
   const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
-
-  useBackgroundSync();
 
   useEffect(() => {
     loadStores();
   }, [loadStores]);
+
+  useEffect(
+    () => (hasLaunched ? startBackgroundSync() : undefined),
+    [hasLaunched, startBackgroundSync],
+  );
 
   useEffect(() => {
     if (!isLoading) {
@@ -51,5 +53,9 @@ export default function AppLoader({ children }) {
       />
     );
   }
-  return <ErrorBoundary onReset={loadStores}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary key={loadCount} onReset={loadStores}>
+      {children}
+    </ErrorBoundary>
+  );
 }

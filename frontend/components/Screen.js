@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useElementSize from '../hooks/useElementSize';
 import { createStylesHook, FORM_MAX_WIDTH, GRID_MAX_WIDTH, SPACING } from '../theme';
 import SaveFailureBanner from './SaveFailureBanner';
+import SignInLinkBanner from './SignInLinkBanner';
 import UnreadableDataBanner from './UnreadableDataBanner';
 
 /**
- * The frame of every screen: safe areas, keyboard avoidance, scrolling and storage errors.
+ * The frame of every screen: safe areas, keyboard avoidance, scrolling and app-wide banners.
  *
  * @param footer The main actions, fixed above the bottom inset and the keyboard.
  * @param overlay A Sheet that covers the screen and hides it from screen readers.
@@ -49,6 +50,7 @@ export default function Screen({
             {header}
             <SaveFailureBanner />
             {contentType !== 'keypad' && <UnreadableDataBanner />}
+            {contentType !== 'keypad' && <SignInLinkBanner />}
           </View>
           {contentType === 'scroll' ? (
             <ScrollView

@@ -10,6 +10,8 @@ const ADDRESS_PATTERN = new RegExp(
 );
 // Mail software would decode a local part that contains this to a different address.
 const ENCODED_WORD_START = '=?';
+// An entry as mail programs copy it: Ana Rivera <ana@example.com>
+const NAMED_ADDRESS_PATTERN = /(?:"[^"]*" *|[^<>@,;\n"]*)<([^<>]*)>/g;
 
 export const INVALID_ADDRESS_MESSAGE = 'Enter a valid email address, like name@example.com';
 
@@ -25,4 +27,10 @@ export function isValidAddress(address) {
     !address.includes(ENCODED_WORD_START) &&
     ADDRESS_PATTERN.test(address)
   );
+}
+
+/** Returns the distinct normalized entries of a typed or pasted list, valid or not. */
+export function parseAddressList(text) {
+  const entries = text.replace(NAMED_ADDRESS_PATTERN, ' $1 ').split(/[\s,;]+/);
+  return [...new Set(entries.filter(Boolean).map(normalizeAddress))];
 }

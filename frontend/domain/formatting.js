@@ -1,4 +1,5 @@
 import { calculateAnswer, OPERATIONS } from './operations';
+import { calculateScorePercent } from './scoring';
 
 /** "1 test", "2 tests" */
 export function formatCount(count, singular, plural = `${singular}s`) {
@@ -85,4 +86,9 @@ export function formatTimeUsed({ elapsedSeconds, settings: { timerSeconds } }) {
 export function formatShortList(items) {
   const text = items.slice(0, 2).join(', ');
   return items.length > 2 ? `${text} and ${items.length - 2} more` : text;
+}
+
+/** "Mia scored 18/20 (90%)" */
+export function formatResultTitle(summary) {
+  return `${summary.firstName} scored ${formatScore(summary)} (${calculateScorePercent(summary)}%)`;
 }

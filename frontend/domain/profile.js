@@ -58,6 +58,7 @@ export function createProfile({ id, name, color, nowMs }) {
     defaultSettingsId: null,
     defaultSettings: null,
     lastUsedSettings: null,
+    lastRecipients: [],
   };
 }
 

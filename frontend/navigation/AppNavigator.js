@@ -1,9 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
-import { useAdultGateStore } from '../stores';
+import { useAccountStore, useAdultGateStore } from '../stores';
 import { useColors } from '../theme';
-import { ADULT_SCREENS, STUDENT_SCREENS } from './screens';
+import { ADULT_SCREENS, isBehindAdultGate, STUDENT_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,7 +19,15 @@ const OPTIONS_BY_ROUTE = { TestRun: { gestureEnabled: false } };
 export default function AppNavigator() {
   const { background } = useColors();
   const revokeAccess = useAdultGateStore((state) => state.revokeAccess);
+  const isSessionExpired = useAccountStore((state) => state.isSessionExpired);
+  const navigationRef = useNavigationContainerRef();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+
+  useEffect(() => {
+    if (isSessionExpired && isBehindAdultGate(navigationRef.getCurrentRoute()?.name)) {
+      navigationRef.navigate('SignIn');
+    }
+  }, [isSessionExpired, navigationRef]);
 
   function handleStateChange({ routes }) {
     if (routes.at(-1).name in STUDENT_SCREENS) {
@@ -23,7 +36,7 @@ export default function AppNavigator() {
   }
 
   return (
-    <NavigationContainer theme={theme} onStateChange={handleStateChange}>
+    <NavigationContainer ref={navigationRef} theme={theme} onStateChange={handleStateChange}>
       <Stack.Navigator initialRouteName="Profiles" screenOptions={DEFAULT_OPTIONS}>
         {Object.entries({ ...STUDENT_SCREENS, ...ADULT_SCREENS }).map(([name, component]) => (
           <Stack.Screen

@@ -1,9 +1,13 @@
+import AccountScreen from '../screens/adult/Account/AccountScreen';
 import DefaultTestScreen from '../screens/adult/DefaultTest/DefaultTestScreen';
+import EmailResultsScreen from '../screens/adult/EmailResults/EmailResultsScreen';
+import OutboxScreen from '../screens/adult/Outbox/OutboxScreen';
 import PrintScreen from '../screens/adult/Print/PrintScreen';
 import ProfileEditorScreen from '../screens/adult/ProfileEditor/ProfileEditorScreen';
 import RecipientEditorScreen from '../screens/adult/RecipientEditor/RecipientEditorScreen';
 import RecipientsScreen from '../screens/adult/Recipients/RecipientsScreen';
 import SettingsScreen from '../screens/adult/Settings/SettingsScreen';
+import SignInScreen from '../screens/adult/SignIn/SignInScreen';
 import UnlockScreen from '../screens/adult/Unlock/UnlockScreen';
 import AchievementsScreen from '../screens/student/Achievements/AchievementsScreen';
 import HistoryScreen from '../screens/student/History/HistoryScreen';
@@ -36,4 +40,13 @@ export const ADULT_SCREENS = {
   Recipients: RecipientsScreen,
   RecipientEditor: RecipientEditorScreen,
   Unlock: UnlockScreen,
+  EmailResults: EmailResultsScreen,
+  Outbox: OutboxScreen,
+  SignIn: SignInScreen,
+  Account: AccountScreen,
 };
+
+/** Unlock is the one adult screen that a student can open. */
+export function isBehindAdultGate(routeName) {
+  return routeName in ADULT_SCREENS && routeName !== 'Unlock';
+}

@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 
 import { PAGE_MARGIN } from '../print/shapes';
@@ -15,6 +16,24 @@ export function createPrinter() {
         if (error.code !== 'ERR_PRINT_INCOMPLETE') {
           throw error;
         }
+      }
+    },
+
+    /** Resolves to a file part for FormData. It holds a child's data until `deletePdfFiles`. */
+    async createPdfFile(html) {
+      const { uri } = await Print.printToFileAsync({ html, margins });
+      return { uri, name: 'results.pdf', type: 'application/pdf' };
+    },
+
+    deletePdfFiles() {
+      try {
+        const outputDirectory = new Directory(Paths.cache, 'Print');
+        if (outputDirectory.exists) {
+          outputDirectory.delete();
+        }
+      } catch (error) {
+        // The next send or launch tries again.
+        console.warn('Deleting the PDF output directory failed', error);
       }
     },
   };

@@ -1,8 +1,8 @@
-import { APP_SETTINGS_KEY, ENTITLEMENT_KEY, RECIPIENTS_KEY } from './keys';
+import { APP_SETTINGS_KEY, ENTITLEMENT_KEY, OUTBOX_KEY, RECIPIENTS_KEY } from './keys';
 import { createSetChange } from './writeQueue';
 
 /** A repository for a record of which the device holds one. */
-export function createSingletonRepository(database, { key, isValid, initialValue }) {
+function createSingletonRepository(database, { key, isValid, initialValue }) {
   return {
     read: async () => (await database.readRecord(key, isValid)) ?? initialValue,
     save: (value) => database.commit([createSetChange(key, value)]),
@@ -13,7 +13,7 @@ export function createAppSettingsRepository(database) {
   return createSingletonRepository(database, {
     key: APP_SETTINGS_KEY,
     isValid: (value) => typeof value.soundOn === 'boolean',
-    initialValue: { soundOn: true, adultUserId: null },
+    initialValue: { soundOn: true, adultUserId: null, pendingSignIn: null },
   });
 }
 
@@ -30,5 +30,13 @@ export function createRecipientRepository(database) {
     key: RECIPIENTS_KEY,
     isValid: (value) => value.every((recipient) => typeof recipient.email === 'string'),
     initialValue: [],
+  });
+}
+
+export function createOutboxRepository(database) {
+  return createSingletonRepository(database, {
+    key: OUTBOX_KEY,
+    isValid: (value) => value.messages.every((message) => Array.isArray(message.to)),
+    initialValue: { messages: [], draft: null },
   });
 }

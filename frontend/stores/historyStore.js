@@ -10,7 +10,7 @@ import { createMutex } from './mutex';
  * Every stored test. A test is active until it ends and is archived into the history. An active
  * test that was found at launch and is not yet resumed is the student's `interruptedTest`.
  */
-export function createHistoryStore({ repository, studentStore }) {
+export function createHistoryStore({ repository, outboxStore, studentStore }) {
   // Changes read a page and write it back, so they must not interleave.
   const runExclusive = createMutex();
   const { setStudentFields } = studentStore.getState();
@@ -74,6 +74,7 @@ export function createHistoryStore({ repository, studentStore }) {
     }
 
     async function deleteTest(summary) {
+      outboxStore.getState().removeMessages((message) => message.testId === summary.id);
       const student = getStudent(summary.profileId);
       const historyIndex = await repository.deleteArchivedTest(summary, student.historyIndex);
       publishChange(summary.profileId, { historyIndex });

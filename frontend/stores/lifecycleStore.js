@@ -1,17 +1,19 @@
 import { createStore } from 'zustand';
 
 import { UnsupportedSchemaError } from '../storage/database';
+import { startBackgroundSync } from './backgroundSync';
 
 /** Operations on the app's data as a whole: loading it, saving it again and deleting it. */
-export function createLifecycleStore(database, stores) {
+export function createLifecycleStore({ services, database, stores }) {
   const persistedStores = [
     stores.appSettingsStore,
     stores.entitlementStore,
+    stores.outboxStore,
     stores.recipientStore,
     stores.studentStore,
   ];
 
-  return createStore((set) => {
+  return createStore((set, get) => {
     async function loadStores() {
       set({ status: 'loading' });
       stores.storageStatusStore.getState().dismissUnreadableRecord();
@@ -19,8 +21,9 @@ export function createLifecycleStore(database, stores) {
         await database.open();
         stores.testRunStore.getState().closeTest();
         await Promise.all(persistedStores.map((store) => store.getState().load()));
+        await stores.accountStore.getState().load();
         await stores.historyStore.getState().archiveEndedTests();
-        set({ status: 'ready', hasLaunched: true });
+        set({ status: 'ready', loadCount: get().loadCount + 1 });
       } catch (error) {
         set({ status: error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : 'error' });
       }
@@ -29,10 +32,11 @@ export function createLifecycleStore(database, stores) {
     return {
       /** @type {'loading' | 'ready' | 'error' | 'unsupportedSchema'} */
       status: 'loading',
-      /** True from the first successful load on, also during a later one. */
-      hasLaunched: false,
+      /** The number of successful loads. Each one restarts navigation at Profiles. */
+      loadCount: 0,
 
       loadStores,
+      startBackgroundSync: () => startBackgroundSync({ services, database, stores }),
       retrySave: database.flush,
 
       async removeUnreadableRecords() {
@@ -43,6 +47,8 @@ export function createLifecycleStore(database, stores) {
 
       async deleteAllData() {
         set({ status: 'loading' });
+        stores.outboxStore.getState().removeMessages(() => true);
+        await stores.accountStore.getState().signOut();
         database.removeAllRecords();
         await database.flush();
         await loadStores();

@@ -7,7 +7,7 @@ function indexByProfileId(students) {
   return Object.fromEntries(students.map((student) => [student.profile.id, student]));
 }
 
-export function createStudentStore(repository) {
+export function createStudentStore({ repository, outboxStore }) {
   return createStore((set, get) => {
     function mergeStudents(students) {
       set({ students: { ...get().students, ...indexByProfileId(students) } });
@@ -44,6 +44,8 @@ export function createStudentStore(repository) {
 
       deleteProfile(profileId) {
         const { [profileId]: deletedStudent, ...students } = get().students;
+        // First, so that a kill between the two commits leaves no message without its student.
+        outboxStore.getState().removeMessages((message) => message.profileId === profileId);
         repository.deleteStudent(profileId, Object.keys(students));
         set({ students });
       },

@@ -8,6 +8,7 @@ import NewAchievementsCard from '../../../components/NewAchievementsCard';
 import ProblemGrid from '../../../components/ProblemGrid';
 import Screen from '../../../components/Screen';
 import StatCard from '../../../components/StatCard';
+import TestEmailStatus from '../../../components/TestEmailStatus';
 import { formatDuration, formatRate, formatSpokenDuration } from '../../../domain/formatting';
 import { calculateProblemsPerMinute, countUncorrected } from '../../../domain/scoring';
 import useAdultNavigation from '../../../hooks/useAdultNavigation';
@@ -66,6 +67,7 @@ export default function ResultsScreen({ navigation, route }) {
         <StatCard label="To correct" value={countUncorrected(test)} />
       </Grid>
       <NewAchievementsCard unlocks={outcome.newUnlocks} />
+      <TestEmailStatus testId={test.id} />
       <Card style={styles.answers}>
         <AppText role="heading" variant="label" tone="neutral" style={styles.answersTitle}>
           Your answers

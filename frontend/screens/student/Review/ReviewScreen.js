@@ -6,6 +6,7 @@ import IconButton from '../../../components/IconButton';
 import NewAchievementsCard from '../../../components/NewAchievementsCard';
 import ProblemGrid from '../../../components/ProblemGrid';
 import Screen from '../../../components/Screen';
+import TestEmailStatus from '../../../components/TestEmailStatus';
 import TestLoader from '../../../components/TestLoader';
 import { isCorrectable } from '../../../domain/corrections';
 import { isReached } from '../../../domain/testLifecycle';
@@ -69,6 +70,7 @@ function Review({ test }) {
   return (
     <Screen header={header} overlay={overlay}>
       <ReviewSummaryCard test={test} correctableCount={correctableCount} />
+      <TestEmailStatus testId={test.id} />
       <AppText tone="neutral">
         {correctableCount > 0 ? 'Tap a red problem to try it again.' : 'Nothing left to correct.'}
       </AppText>
