@@ -1,10 +1,14 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { createFakeApi } from '../../dev/stand-ins/api';
 import App from '../App';
 import { createFakeBilling } from './fakes/billing';
+import { createFakePrinter } from './fakes/printer';
+import { createFakeSignInLinks } from './fakes/signInLinks';
 import { createFakeStorage } from './fakes/storage';
-import { createSeededStorage } from './seedStorage';
+import { createFakeTokenStore } from './fakes/tokenStore';
+import { createSeededStorage, seedSession } from './seedStorage';
 
 /** Advances the fake clock and lets pending promises settle. */
 export function advanceTime(durationMs = 0) {
@@ -12,21 +16,33 @@ export function advanceTime(durationMs = 0) {
 }
 
 /**
- * Launches the whole app and returns its services. `students` and `recipients` seed the storage;
- * any other option replaces the service of that name.
+ * Launches the whole app and returns its services and `fakeApi`. `students` and `recipients` seed
+ * the storage; any other option replaces the service of that name.
  */
-export async function renderApp({ students, recipients, ...serviceOverrides } = {}) {
+export async function renderApp({
+  students,
+  recipients,
+  isSignedIn = false,
+  fakeApi = createFakeApi(),
+  ...serviceOverrides
+} = {}) {
   const services = {
+    ...fakeApi.services,
     audio: { playSound: jest.fn() },
     billing: createFakeBilling(),
-    printer: { printHtml: jest.fn() },
+    printer: createFakePrinter(),
+    signInLinks: createFakeSignInLinks(),
     storage: students ? await createSeededStorage({ students, recipients }) : createFakeStorage(),
+    tokenStore: createFakeTokenStore(),
     ...serviceOverrides,
   };
+  if (isSignedIn) {
+    await seedSession(services, fakeApi.createSession());
+  }
   AppState.addEventListener.mockClear();
   render(<App services={services} />);
   await advanceTime();
-  return services;
+  return { ...services, fakeApi };
 }
 
 /** Kills the app, so that only completed writes survive, and launches it `awayMs` later. */
@@ -52,4 +68,9 @@ export async function leaveAndReturn({ awayMs }) {
   await emitAppState('background');
   jest.setSystemTime(Date.now() + awayMs);
   await emitAppState('active');
+}
+
+export async function setApiMode({ fakeApi }, mode) {
+  await act(async () => fakeApi.setMode(mode));
+  await advanceTime();
 }

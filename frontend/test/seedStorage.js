@@ -4,7 +4,10 @@ import { createRange } from '../domain/range';
 import { summarizeTest } from '../domain/testLifecycle';
 import { addTestToStats, EMPTY_TEST_STATS } from '../domain/testStats';
 import { createDatabase } from '../storage/database';
-import { createRecipientRepository } from '../storage/deviceRepositories';
+import {
+  createAppSettingsRepository,
+  createRecipientRepository,
+} from '../storage/deviceRepositories';
 import { createHistoryIndexChange } from '../storage/historyIndex';
 import { getUnlocksKey } from '../storage/keys';
 import { createStudentRepository } from '../storage/studentRepository';
@@ -78,4 +81,13 @@ export async function createSeededStorage({ students = [], recipients = [] }) {
     await database.flush();
   }
   return storage;
+}
+
+/** Stores what a completed sign-in leaves on the device. */
+export async function seedSession({ storage, tokenStore }, session) {
+  const database = createDatabase(storage);
+  const repository = createAppSettingsRepository(database);
+  repository.save({ ...(await repository.read()), adultUserId: session.adultUserId });
+  await database.flush();
+  await tokenStore.saveSession(session);
 }

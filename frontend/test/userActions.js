@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { MAGIC_CODE } from '../../dev/stand-ins/api/routes';
 import { advanceTime } from './renderApp';
 
 const SPOKEN_PROBLEM_PATTERN = /^(\d+) (plus|minus|times|divided by) (\d+)$/;
@@ -91,4 +92,55 @@ export async function answerCorrectly(count, { responseTimeMs = 0 } = {}) {
 export async function finishEarly() {
   await pressButton('Finish');
   await pressButton('Finish test');
+}
+
+export function getTestRows() {
+  return screen.getAllByRole('button', { name: /^(\d+\/\d+|Not finished), / });
+}
+
+export async function openHomeLink(title) {
+  await openHome();
+  await pressButton(new RegExp(`^${title}, `));
+}
+
+export async function openLatestTest() {
+  await openHomeLink('History');
+  fireEvent.press(getTestRows()[0]);
+  await advanceTime();
+}
+
+export async function openSettings() {
+  await openHomeLink('Settings');
+  await passAdultGate();
+}
+
+export async function deleteLatestTest() {
+  await performAccessibilityAction(getTestRows()[0], 'delete');
+  await passAdultGate();
+  await pressButton('Delete');
+}
+
+export async function submitCorrection(problemLabel, answer) {
+  await pressButton(new RegExp(`^${problemLabel}, `));
+  await pressKeys(...String(answer), 'Check');
+}
+
+export async function pressTwiceInOneFrame(name) {
+  const button = getButton(name);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+}
+
+export async function requestMagicLink(email) {
+  await typeText('Email address', email);
+  await pressButton('Email me a link');
+}
+
+export async function signInWithCode(email, code = MAGIC_CODE) {
+  await requestMagicLink(email);
+  await typeText('8-digit code', code);
+  await pressButton('Sign in');
 }
