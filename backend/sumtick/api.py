@@ -33,6 +33,9 @@ class RequestParser(FlaskParser):
     DEFAULT_VALIDATION_STATUS = 400
 
     def load_json(self, req: Request, schema: Schema) -> Any:
+        # Werkzeug truncates an oversized chunked body, and raises 413 only on a further read.
+        req.get_data()
+        req.stream.read(1)
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError) as error:

@@ -3,6 +3,7 @@
 import operator
 from dataclasses import dataclass
 from datetime import date
+from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum, auto
 
 
@@ -28,9 +29,9 @@ OPERATORS = {
 }
 
 
-def divide_rounding_half_up(dividend: int, divisor: int) -> int:
-    """Round as the app's Math.round does. The built-in `round` rounds halves to even."""
-    return (2 * dividend + divisor) // (2 * divisor)
+def round_half_up(value: float, step: str) -> Decimal:
+    """Round as JavaScript does in the app. The built-in `round` rounds halves to even."""
+    return Decimal(value).quantize(Decimal(step), ROUND_HALF_UP)
 
 
 @dataclass(frozen=True)
@@ -66,15 +67,15 @@ class Summary:
     problems: list[Problem]
 
     @property
-    def score_percent(self) -> int:
-        return divide_rounding_half_up(100 * self.correct_count, self.settings.problem_count)
+    def score_percent(self) -> Decimal:
+        return round_half_up(100 * self.correct_count / self.settings.problem_count, step="1")
 
     @property
-    def problems_per_minute(self) -> float:
+    def problems_per_minute(self) -> Decimal:
         if self.elapsed_seconds == 0:
-            return 0.0
+            return Decimal("0.0")
         answered_count = sum(problem.given is not None for problem in self.problems)
-        return divide_rounding_half_up(10 * 60 * answered_count, self.elapsed_seconds) / 10
+        return round_half_up(60 * answered_count / self.elapsed_seconds, step="0.1")
 
     def count_problems(self, state: ProblemState) -> int:
         return sum(problem.state == state for problem in self.problems)

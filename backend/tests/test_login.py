@@ -7,8 +7,6 @@ from sumtick import authentication
 from tests.support.api_client import get_error
 from tests.support.builders import PASSWORD
 
-UNKNOWN_EMAIL_PATH = "/email/00000000-0000-4000-8000-000000000000"
-
 
 def test_login_returns_a_token_that_authorizes_sending(adult_client, client):
     adult_client.set_password()
@@ -91,7 +89,7 @@ def test_malformed_authorization_header_is_unauthorized(client, authorization):
         ("DELETE", "/auth/account"),
         ("POST", "/email/send"),
         ("POST", "/email/attachments"),
-        ("GET", UNKNOWN_EMAIL_PATH),
+        ("GET", "/email/00000000-0000-4000-8000-000000000000"),
     ],
 )
 def test_protected_route_requires_a_token(client, method, path):

@@ -142,6 +142,17 @@ def test_oversized_body_is_rejected(adult_client):
     assert get_error(adult_client.send_email(note="a" * 70_000)) == (413, "payload_too_large")
 
 
+def test_oversized_chunked_body_is_rejected(client):
+    response = client.post(
+        "/auth/login",
+        json={"password": "a" * 70_000},
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
 def test_unknown_path_has_the_error_shape(client):
     assert get_error(client.get("/email/not-a-uuid")) == (404, "not_found")
 
