@@ -1,5 +1,6 @@
 import { calculateAnswer, OPERATIONS } from './operations';
 import { calculateScorePercent } from './scoring';
+import { hasFixedOperand } from './testSettings';
 
 /** "1 test", "2 tests" */
 export function formatCount(count, singular, plural = `${singular}s`) {
@@ -39,9 +40,13 @@ export function formatSpokenProblem({ a, b, op }) {
   return `${a} ${OPERATIONS[op].spokenSymbol} ${b}`;
 }
 
-/** "0 to 10" */
-export function formatRange({ minOperand, maxOperand }) {
-  return `${minOperand} to ${maxOperand}`;
+/** "0 to 10" or, with a fixed operand, "0 to 10, + 9" */
+export function formatRange(settings) {
+  const { operation, minOperand, maxOperand, fixedOperand } = settings;
+  const rangeText = `${minOperand} to ${maxOperand}`;
+  return hasFixedOperand(settings)
+    ? `${rangeText}, ${OPERATIONS[operation].symbol} ${fixedOperand}`
+    : rangeText;
 }
 
 /** "2 min" */

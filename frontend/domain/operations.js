@@ -4,9 +4,9 @@
  */
 export const OPERATIONS = {
   add: { title: 'Addition', symbol: '+', spokenSymbol: 'plus' },
-  sub: { title: 'Subtraction', symbol: '−', spokenSymbol: 'minus' },
+  sub: { title: 'Subtraction', symbol: '−', spokenSymbol: 'minus', isInverse: true },
   mul: { title: 'Multiplication', symbol: '×', spokenSymbol: 'times' },
-  div: { title: 'Division', symbol: '÷', spokenSymbol: 'divided by' },
+  div: { title: 'Division', symbol: '÷', spokenSymbol: 'divided by', isInverse: true },
 };
 
 export const FREE_OPERATION = 'add';
@@ -32,6 +32,12 @@ const ANSWER_CALCULATORS = {
 
 export function calculateAnswer({ a, b, op }) {
   return ANSWER_CALCULATORS[op](a, b);
+}
+
+/** The inverse of `createEquation`. */
+export function getFact(equation) {
+  const first = OPERATIONS[equation.op].isInverse ? calculateAnswer(equation) : equation.a;
+  return { first, second: equation.b };
 }
 
 export function isOperationLocked(operation, fullVersion) {

@@ -1,11 +1,15 @@
 import { createEquation } from './operations';
 import { pickElement } from './random';
 import { createRange } from './range';
+import { hasFixedOperand } from './testSettings';
 
 /** Returns every fact `{ first, second }` that `settings` allow. A divisor is never 0. */
-export function listFacts({ operation, minOperand, maxOperand }) {
-  const operands = createRange(minOperand, maxOperand);
-  const secondOperands = operands.filter((operand) => operation !== 'div' || operand !== 0);
+export function listFacts(settings) {
+  const operands = createRange(settings.minOperand, settings.maxOperand);
+  const candidates = hasFixedOperand(settings) ? [settings.fixedOperand] : operands;
+  const secondOperands = candidates.filter(
+    (operand) => settings.operation !== 'div' || operand !== 0,
+  );
   return operands.flatMap((first) => secondOperands.map((second) => ({ first, second })));
 }
 

@@ -6,3 +6,11 @@ export function pickInteger(min, max, random) {
 export function pickElement(elements, random) {
   return elements[pickInteger(0, elements.length - 1, random)];
 }
+
+export function shuffleElements(elements, random) {
+  const shuffled = [];
+  for (const element of elements) {
+    shuffled.splice(pickInteger(0, shuffled.length, random), 0, element);
+  }
+  return shuffled;
+}

@@ -1,8 +1,9 @@
 // Each function accepts a test or its summary.
+import { isTargetedPractice } from './testLifecycle';
 
 /** Whether the test counts toward scores, charts and achievements. */
 export function isScoredTest(test) {
-  return test.status === 'finished';
+  return test.status === 'finished' && !isTargetedPractice(test);
 }
 
 export function calculateScorePercent({ correctCount, settings }) {

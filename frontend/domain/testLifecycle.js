@@ -3,11 +3,19 @@
  * `test.clock`, and ignore a test that is no longer in progress.
  */
 
-export function createTest({ profileId, settings, equations, nowMs, createId }) {
+export function createTest({
+  profileId,
+  testType = 'standard',
+  settings,
+  equations,
+  nowMs,
+  createId,
+}) {
   const testId = createId();
   return {
     id: testId,
     profileId,
+    testType,
     settings: { ...settings, id: createId() },
     status: 'in_progress',
     startedAt: new Date(nowMs).toISOString(),
@@ -29,6 +37,10 @@ export function createTest({ profileId, settings, equations, nowMs, createId }) 
       responseTimeMs: null,
     })),
   };
+}
+
+export function isTargetedPractice(test) {
+  return test.testType === 'targeted';
 }
 
 export function isInProgress(test) {

@@ -11,7 +11,13 @@ export const INITIAL_TEST_SETTINGS = {
   maxOperand: 10,
   timerSeconds: 120,
   instantFeedback: true,
+  fixedOperand: null,
+  hideClock: false,
 };
+
+export function hasFixedOperand(settings) {
+  return Number.isInteger(settings.fixedOperand);
+}
 
 /** Returns the message that explains why the range allows no test, or null. */
 export function getRangeError({ operation, minOperand, maxOperand }) {
@@ -24,8 +30,14 @@ export function getRangeError({ operation, minOperand, maxOperand }) {
   return null;
 }
 
+export function getFixedOperandError({ operation, fixedOperand }) {
+  return operation === 'div' && fixedOperand === 0
+    ? "You can't divide by 0. Pick another focus number."
+    : null;
+}
+
 export function areSettingsValid(settings) {
-  return getRangeError(settings) === null;
+  return getRangeError(settings) === null && getFixedOperandError(settings) === null;
 }
 
 /** Falls back to addition when `settings.operation` is locked. */
@@ -45,5 +57,7 @@ export function getSettingsKey(settings) {
     settings.maxOperand,
     settings.timerSeconds,
     settings.instantFeedback,
+    settings.fixedOperand,
+    Boolean(settings.hideClock),
   ].join();
 }

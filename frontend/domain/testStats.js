@@ -1,5 +1,11 @@
 import { getDayKey } from './calendar';
-import { calculateProblemsPerMinute, calculateScorePercent, isScoredTest } from './scoring';
+import {
+  calculateCorrectPerMinute,
+  calculateProblemsPerMinute,
+  calculateScorePercent,
+  isScoredTest,
+} from './scoring';
+import { getSettingsKey } from './testSettings';
 
 const TRACKED_DAY_COUNT = 7;
 
@@ -10,26 +16,52 @@ export const EMPTY_TEST_STATS = {
   scorePercentSum: 0,
   lastScore: null,
   bestProblemsPerMinute: 0,
+  bestCorrectRateBySettings: {},
   scoredDays: [],
+  practiceDays: [],
 };
 
 function addDay(dayKeys, date) {
   return [...new Set([...dayKeys, getDayKey(date)])].slice(-TRACKED_DAY_COUNT);
 }
 
-export function addTestToStats(stats, test) {
-  const testCount = stats.testCount + 1;
-  if (!isScoredTest(test)) {
-    return { ...stats, testCount };
-  }
+function addScoredTest(stats, test) {
+  const settingsKey = getSettingsKey(test.settings);
+  const bestCorrectRate = Math.max(
+    stats.bestCorrectRateBySettings[settingsKey] ?? 0,
+    calculateCorrectPerMinute(test),
+  );
   return {
-    testCount,
+    ...stats,
     scoredTestCount: stats.scoredTestCount + 1,
     scorePercentSum: stats.scorePercentSum + calculateScorePercent(test),
     lastScore: { correctCount: test.correctCount, problemCount: test.settings.problemCount },
     bestProblemsPerMinute: Math.max(stats.bestProblemsPerMinute, calculateProblemsPerMinute(test)),
+    bestCorrectRateBySettings: {
+      ...stats.bestCorrectRateBySettings,
+      [settingsKey]: bestCorrectRate,
+    },
     scoredDays: addDay(stats.scoredDays, test.finishedAt),
   };
+}
+
+export function addTestToStats(stats, test) {
+  const isFinished = test.status === 'finished';
+  return {
+    ...(isScoredTest(test) ? addScoredTest(stats, test) : stats),
+    testCount: stats.testCount + 1,
+    practiceDays: isFinished ? addDay(stats.practiceDays, test.finishedAt) : stats.practiceDays,
+  };
+}
+
+/** Whether `test` beats an earlier one with its settings. `stats` must not include `test` yet. */
+export function isPersonalBest(stats, test) {
+  const previousBest = stats.bestCorrectRateBySettings[getSettingsKey(test.settings)];
+  return (
+    isScoredTest(test) &&
+    previousBest !== undefined &&
+    calculateCorrectPerMinute(test) > previousBest
+  );
 }
 
 /** @param summaries Test summaries, oldest first. */

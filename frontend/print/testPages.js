@@ -61,10 +61,23 @@ export function createBlankPage({ settings, problems, cornerLabel }) {
   ];
 }
 
-export function createAnswerKeyPage({ settings, problems, cornerLabel }) {
+function createAnswerKeyPage({ settings, problems, cornerLabel }) {
   return [
     ...drawFrame(settings, { cornerLabel }),
     createText('Answer key', { x: 0, y: FIELD_BASELINE, fontSize: 14, isBold: true }),
     ...layOutCells(problems).flatMap(drawSolvedProblem),
+  ];
+}
+
+/** Returns a numbered blank page for each of `versions`, followed by their answer keys. */
+export function createWorksheetPages({ settings, versions, hasAnswerKeys = false }) {
+  const worksheets = versions.map((problems, index) => ({
+    settings,
+    problems,
+    cornerLabel: `Version ${index + 1}`,
+  }));
+  return [
+    ...worksheets.map(createBlankPage),
+    ...(hasAnswerKeys ? worksheets.map(createAnswerKeyPage) : []),
   ];
 }

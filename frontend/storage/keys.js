@@ -18,5 +18,7 @@ export const getPagePrefix = (profileId) => `${getStudentPrefix(profileId)}page:
 export const getPageKey = (profileId, pageIndex) => `${getPagePrefix(profileId)}${pageIndex}`;
 export const getTestPrefix = (profileId) => `${getStudentPrefix(profileId)}test:`;
 export const getTestKey = (profileId, testId) => `${getTestPrefix(profileId)}${testId}`;
+export const getFactLogKey = (profileId, operation) =>
+  `${getStudentPrefix(profileId)}factLog:${operation}`;
 
 export const isTestKey = (key) => key.includes(':test:');

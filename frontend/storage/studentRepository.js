@@ -1,4 +1,6 @@
+import { OPERATIONS } from '../domain/operations';
 import { createProfile, PROFILE_COLORS } from '../domain/profile';
+import { createFactLogChange } from './factLog';
 import { createHistoryIndexChange, EMPTY_HISTORY_INDEX, readHistoryIndex } from './historyIndex';
 import {
   getProfileKey,
@@ -15,6 +17,13 @@ const isUnlockList = (value) => value.every(({ code, unlockedAt }) => code && un
 const isIdList = (value) => value.every((id) => typeof id === 'string');
 
 export const createProfileChange = (profile) => createSetChange(getProfileKey(profile.id), profile);
+
+function createEmptyIndexChanges(profileId) {
+  return [
+    createHistoryIndexChange(profileId, EMPTY_HISTORY_INDEX),
+    ...Object.keys(OPERATIONS).map((operation) => createFactLogChange(profileId, operation, [])),
+  ];
+}
 
 /** Keeps a student's tests reachable when the profile record is unreadable. */
 function createFallbackProfile(id) {
@@ -51,7 +60,7 @@ export function createStudentRepository(database) {
       const profileIds = profiles.map((profile) => profile.id);
       database.commit([
         ...profiles.map(createProfileChange),
-        ...profileIds.map((id) => createHistoryIndexChange(id, EMPTY_HISTORY_INDEX)),
+        ...profileIds.flatMap(createEmptyIndexChanges),
         createSetChange(PROFILE_INDEX_KEY, [...existingProfileIds, ...profileIds]),
       ]);
       return profiles.map((profile) => ({

@@ -1,7 +1,9 @@
+import { addTestToFactLog } from '../domain/facts';
 import { summarizeTest } from '../domain/testLifecycle';
 import { calculateStats } from '../domain/testStats';
+import { createFactLogChange, readFactLog } from './factLog';
 import { createHistoryIndexChange } from './historyIndex';
-import { getTestKey, getUnlocksKey } from './keys';
+import { getFactLogKey, getTestKey, getUnlocksKey } from './keys';
 import { createProfileChange } from './studentRepository';
 import { createPageChange, findWritablePage, readPage, readSummaries } from './summaryPages';
 import { createTestChange, readTest } from './testRecord';
@@ -14,7 +16,18 @@ export function createTestRepository(database) {
     return page ? [createPageChange(profileId, pageIndex, updatePage(page))] : [];
   }
 
+  async function createFactLogUpdates(test, pageCount) {
+    if (test.status !== 'finished') {
+      return [];
+    }
+    const { profileId } = test;
+    const { operation } = test.settings;
+    const factLog = await readFactLog(database, { profileId, operation, pageCount });
+    return [createFactLogChange(profileId, operation, addTestToFactLog(factLog, test))];
+  }
+
   return {
+    readFactLog: (query) => readFactLog(database, query),
     readTest: (profileId, testId) => readTest(database, profileId, testId),
     readSummaries: (query) => readSummaries(database, query),
 
@@ -43,6 +56,7 @@ export function createTestRepository(database) {
         createTestChange(archivedTest),
         createPageChange(profileId, pageIndex, [...summaries, summarizeTest(archivedTest)]),
         createSetChange(getUnlocksKey(profileId), unlocks),
+        ...(await createFactLogUpdates(test, pageCount)),
         createHistoryIndexChange(profileId, updatedIndex),
       ]);
       return updatedIndex;
@@ -68,6 +82,8 @@ export function createTestRepository(database) {
       const updatedIndex = { ...historyIndex, stats: calculateStats(summaries.toReversed()) };
       database.commit([
         createRemoveChange(getTestKey(profileId, id)),
+        // The next read rebuilds the fact log without this test.
+        createRemoveChange(getFactLogKey(profileId, deletedSummary.settings.operation)),
         ...(await createPageUpdates(deletedSummary, (page) => page.filter(filter))),
         createHistoryIndexChange(profileId, updatedIndex),
       ]);

@@ -2,8 +2,15 @@ import { createStore } from 'zustand';
 
 import { findNewUnlocks } from '../domain/achievements';
 import { correctProblem } from '../domain/corrections';
-import { abandonTest, advanceClock, isInProgress } from '../domain/testLifecycle';
-import { addTestToStats } from '../domain/testStats';
+import { getFluencyThresholdSeconds, rateFacts } from '../domain/facts';
+import { OPERATIONS } from '../domain/operations';
+import {
+  abandonTest,
+  advanceClock,
+  isInProgress,
+  isTargetedPractice,
+} from '../domain/testLifecycle';
+import { addTestToStats, isPersonalBest } from '../domain/testStats';
 import { createMutex } from './mutex';
 
 /**
@@ -35,7 +42,7 @@ export function createHistoryStore({ repository, outboxStore, studentStore }) {
       const { pageCount } = student.historyIndex;
       const historyIndex = await repository.archiveTest(test, { pageCount, stats, unlocks });
       publishChange(test.profileId, { historyIndex, unlocks, interruptedTest: null });
-      return { newUnlocks };
+      return { newUnlocks, isPersonalBest: isPersonalBest(student.historyIndex.stats, test) };
     }
 
     async function archiveEndedTests() {
@@ -80,6 +87,17 @@ export function createHistoryStore({ repository, outboxStore, studentStore }) {
       publishChange(summary.profileId, { historyIndex });
     }
 
+    async function loadRatedFacts(profileId) {
+      const { profile, historyIndex } = getStudent(profileId);
+      const { pageCount } = historyIndex;
+      const thresholdSeconds = getFluencyThresholdSeconds(profile);
+      const loadEntry = async (operation) => {
+        const factLog = await repository.readFactLog({ profileId, operation, pageCount });
+        return [operation, rateFacts(factLog, { op: operation, thresholdSeconds })];
+      };
+      return Object.fromEntries(await Promise.all(Object.keys(OPERATIONS).map(loadEntry)));
+    }
+
     return {
       /** Increases whenever an archived test is added, corrected or deleted. */
       revision: 0,
@@ -93,9 +111,14 @@ export function createHistoryStore({ repository, outboxStore, studentStore }) {
         return repository.readSummaries({ profileId, pageCount, limit, filter });
       },
 
+      /** Resolves to the rated facts by operation. Exclusive, as it may rebuild a fact log. */
+      loadRatedFacts: (profileId) => runExclusive(() => loadRatedFacts(profileId)),
+
       addActiveTest(test) {
         const student = getStudent(test.profileId);
-        const profile = { ...student.profile, lastUsedSettings: test.settings };
+        const profile = isTargetedPractice(test)
+          ? student.profile
+          : { ...student.profile, lastUsedSettings: test.settings };
         const historyIndex = repository.addActiveTest(test, { ...student, profile });
         setStudentFields(test.profileId, { profile, historyIndex });
       },

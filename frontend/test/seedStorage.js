@@ -1,6 +1,8 @@
 import { findNewUnlocks } from '../domain/achievements';
+import { addTestToFactLog, FACT_LOG_TEST_COUNT } from '../domain/facts';
+import { OPERATIONS } from '../domain/operations';
 import { createProfile, PROFILE_COLORS } from '../domain/profile';
-import { createRange } from '../domain/range';
+import { splitIntoChunks } from '../domain/range';
 import { summarizeTest } from '../domain/testLifecycle';
 import { addTestToStats, EMPTY_TEST_STATS } from '../domain/testStats';
 import { createDatabase } from '../storage/database';
@@ -8,6 +10,7 @@ import {
   createAppSettingsRepository,
   createRecipientRepository,
 } from '../storage/deviceRepositories';
+import { createFactLogChange } from '../storage/factLog';
 import { createHistoryIndexChange } from '../storage/historyIndex';
 import { getUnlocksKey } from '../storage/keys';
 import { createStudentRepository } from '../storage/studentRepository';
@@ -27,6 +30,13 @@ function replayTests(tests) {
   return { stats, unlocks };
 }
 
+function buildFactLog(tests, operation) {
+  return tests
+    .filter(({ status, settings }) => status === 'finished' && settings.operation === operation)
+    .slice(-FACT_LOG_TEST_COUNT)
+    .reduce(addTestToFactLog, []);
+}
+
 /** Produces what archiving each test in turn would, but writes every page only once. */
 function createHistoryChanges(profileId, student) {
   const tests = (student.tests ?? []).map((options, index) => ({
@@ -35,17 +45,20 @@ function createHistoryChanges(profileId, student) {
   }));
   const activeTest = student.activeTest && buildActiveTest({ ...student.activeTest, profileId });
   const { stats, unlocks } = replayTests(tests);
-  const pageCount = Math.ceil(tests.length / PAGE_SIZE);
-  const getPage = (index) =>
-    tests.slice(index * PAGE_SIZE, (index + 1) * PAGE_SIZE).map(summarizeTest);
+  const pages = splitIntoChunks(tests.map(summarizeTest), PAGE_SIZE);
 
   return [
     ...[...tests, activeTest].filter(Boolean).map(createTestChange),
-    ...createRange(0, pageCount - 1).map((index) =>
-      createPageChange(profileId, index, getPage(index)),
+    ...pages.map((page, index) => createPageChange(profileId, index, page)),
+    ...Object.keys(OPERATIONS).map((operation) =>
+      createFactLogChange(profileId, operation, buildFactLog(tests, operation)),
     ),
     createSetChange(getUnlocksKey(profileId), unlocks),
-    createHistoryIndexChange(profileId, { activeTestId: activeTest?.id ?? null, pageCount, stats }),
+    createHistoryIndexChange(profileId, {
+      activeTestId: activeTest?.id ?? null,
+      pageCount: pages.length,
+      stats,
+    }),
   ];
 }
 
