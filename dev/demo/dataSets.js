@@ -1,3 +1,4 @@
+import { createEquation, OPERATIONS } from '../../frontend/domain/operations';
 import { simulateTests } from './simulateTests';
 
 const CLASS_NAMES = `Alexandria-Josephine,Amara,Ben,Camila,Daniel,Elena,Farid,Grace,Hiro,Isla,Jamal,
@@ -62,6 +63,26 @@ function createClass() {
   return { students, recipients };
 }
 
+/** One skipped test per operation, with the smallest and the largest facts. */
+function createExtremeFacts() {
+  const tests = Object.keys(OPERATIONS).map((operation) => {
+    const minSecond = operation === 'div' ? 1 : 0;
+    const facts = [
+      [0, minSecond],
+      [7, minSecond],
+      [0, 7],
+      [7, 8],
+      [20, 20],
+    ];
+    const problems = facts.map(([first, second]) => ({
+      ...createEquation(operation, { first, second }),
+      given: null,
+    }));
+    return { settings: { operation, maxOperand: 20 }, problems };
+  });
+  return { students: [{ name: 'Mia', tests }] };
+}
+
 function createClassHistory(testCount) {
   return {
     students: CLASS_NAMES.map((name, index) => createStudent(name, { testCount, seed: index + 1 })),
@@ -72,6 +93,7 @@ export const DATA_SETS = {
   empty: () => ({}),
   family: createFamily,
   interrupted: createFamilyWithInterruptedTest,
+  extremes: createExtremeFacts,
   class: createClass,
   year: () => createClassHistory(180),
   decade: () => createClassHistory(1800),

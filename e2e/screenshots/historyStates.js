@@ -8,6 +8,34 @@ const createState = (query, ...buttonNames) => ({
   open: (page) => pressButtons(page, ...buttonNames),
 });
 
+const HINT_PROBLEMS = [
+  '7 plus 8',
+  '20 plus 20',
+  '40 minus 20',
+  '0 times 0',
+  '7 times 0',
+  '7 times 8',
+  '400 divided by 20',
+];
+
+function createHintState(label) {
+  const titles = {
+    plus: 'Addition',
+    minus: 'Subtraction',
+    times: 'Multiplication',
+    divided: 'Division',
+  };
+  const testRowPattern = new RegExp(titles[label.split(' ')[1]]);
+  return createState(
+    'data=extremes',
+    /^Mia,/,
+    /^History/,
+    testRowPattern,
+    new RegExp(`^${label},`),
+    'Show a hint',
+  );
+}
+
 module.exports = {
   history: createState('data=family', /^Mia,/, /^History/),
   'history-empty': createState('data=family', /^Sofia,/, /^History/),
@@ -58,6 +86,18 @@ module.exports = {
     ...'99',
     'Check',
   ),
+  ...Object.fromEntries(
+    HINT_PROBLEMS.map((label) => [`hint-${label.replaceAll(' ', '-')}`, createHintState(label)]),
+  ),
+  'fact-attempts': createState('data=family', /^Mia,/, /^Progress/, /, Tricky$/),
+  'fact-map-largest': {
+    query: 'data=class',
+    async open(page) {
+      await pressButtons(page, /^Alex/, /^Progress/);
+      await page.getByRole('radio', { name: 'Across 12 to 20' }).click();
+      await page.getByText('Tap a fact').scrollIntoViewIfNeeded();
+    },
+  },
   achievements: createState('data=family', /^Mia,/, /^Achievements/),
   'achievements-locked': createState('data=family', /^Sofia,/, /^Achievements/),
   progress: createState('data=family', /^Mia,/, /^Progress/),

@@ -17,6 +17,8 @@ const STATES = {
   ...require('./testTakingStates'),
   ...require('./historyStates'),
   ...require('./adultStates'),
+  ...require('./emailStates'),
+  ...require('./classStates'),
 };
 
 for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {

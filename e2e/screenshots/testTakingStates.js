@@ -61,6 +61,15 @@ module.exports = {
     open: (page) =>
       pressButtons(page, /^Mia,/, 'Start Test', ...Array(11).fill('Increase minimum number')),
   },
+  'setup-more-options': {
+    query: 'data=class&billing=owned',
+    async open(page) {
+      await pressButtons(page, /^Alex/, 'Start Test', 'More options');
+      await page.getByRole('switch', { name: 'Focus number' }).click();
+      await pressButtons(page, ...Array(5).fill('Decrease focus number'));
+      await page.getByText('Use default test').scrollIntoViewIfNeeded();
+    },
+  },
   run: { query: 'data=interrupted', open: (page) => pressButtons(page, "Resume Mia's test", '1') },
   'run-wrong': { query: 'data=interrupted', open: (page) => showFeedback(page, '14') },
   'run-right': { query: 'data=interrupted', open: (page) => showFeedback(page, '15') },

@@ -27,11 +27,11 @@ export default function useUnsavedChangesGuard(hasChanges) {
     });
   }
 
-  function saveAndClose(save) {
+  function saveAndClose(save, close = navigation.goBack) {
     if (!isSavedRef.current) {
       isSavedRef.current = true;
       save();
-      navigation.goBack();
+      close();
     }
   }
 

@@ -1,4 +1,5 @@
 import AccountScreen from '../screens/adult/Account/AccountScreen';
+import ClassOverviewScreen from '../screens/adult/ClassOverview/ClassOverviewScreen';
 import DefaultTestScreen from '../screens/adult/DefaultTest/DefaultTestScreen';
 import EmailResultsScreen from '../screens/adult/EmailResults/EmailResultsScreen';
 import OutboxScreen from '../screens/adult/Outbox/OutboxScreen';
@@ -6,9 +7,11 @@ import PrintScreen from '../screens/adult/Print/PrintScreen';
 import ProfileEditorScreen from '../screens/adult/ProfileEditor/ProfileEditorScreen';
 import RecipientEditorScreen from '../screens/adult/RecipientEditor/RecipientEditorScreen';
 import RecipientsScreen from '../screens/adult/Recipients/RecipientsScreen';
+import RosterImportScreen from '../screens/adult/RosterImport/RosterImportScreen';
 import SettingsScreen from '../screens/adult/Settings/SettingsScreen';
 import SignInScreen from '../screens/adult/SignIn/SignInScreen';
 import UnlockScreen from '../screens/adult/Unlock/UnlockScreen';
+import WorksheetsScreen from '../screens/adult/Worksheets/WorksheetsScreen';
 import AchievementsScreen from '../screens/student/Achievements/AchievementsScreen';
 import HistoryScreen from '../screens/student/History/HistoryScreen';
 import HomeScreen from '../screens/student/Home/HomeScreen';
@@ -44,6 +47,9 @@ export const ADULT_SCREENS = {
   Outbox: OutboxScreen,
   SignIn: SignInScreen,
   Account: AccountScreen,
+  ClassOverview: ClassOverviewScreen,
+  RosterImport: RosterImportScreen,
+  Worksheets: WorksheetsScreen,
 };
 
 /** Unlock is the one adult screen that a student can open. */

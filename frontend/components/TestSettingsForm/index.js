@@ -12,6 +12,7 @@ import Section from '../Section';
 import SliderCard from '../SliderCard';
 import Stepper from '../Stepper';
 import SwitchRow from '../SwitchRow';
+import AdvancedOptions from './AdvancedOptions';
 import OperationPicker from './OperationPicker';
 
 function formatSecondsPerProblem({ timerSeconds, problemCount }) {
@@ -20,7 +21,7 @@ function formatSecondsPerProblem({ timerSeconds, problemCount }) {
 }
 
 /** Edits TestSettings. It renders sibling cards, for a Screen to space. */
-export default function TestSettingsForm({ settings, onChange }) {
+export default function TestSettingsForm({ settings, isForPaper = false, onChange }) {
   const rangeError = getRangeError(settings);
   const isTimed = settings.timerSeconds !== null;
   const updateSettings = (fields) => onChange({ ...settings, ...fields });
@@ -75,15 +76,22 @@ export default function TestSettingsForm({ settings, onChange }) {
             />
           </ListRow>
         )}
-        <SwitchRow
-          icon="checkmark-circle"
-          iconTone="correct"
-          title="Instant feedback"
-          subtitle="Color and sound as you go"
-          value={settings.instantFeedback}
-          onChange={(instantFeedback) => updateSettings({ instantFeedback })}
-        />
+        {!isForPaper && (
+          <SwitchRow
+            icon="checkmark-circle"
+            iconTone="correct"
+            title="Instant feedback"
+            subtitle="Color and sound as you go"
+            value={settings.instantFeedback}
+            onChange={(instantFeedback) => updateSettings({ instantFeedback })}
+          />
+        )}
       </Section>
+      <AdvancedOptions
+        settings={settings}
+        hasClock={isTimed && !isForPaper}
+        onUpdate={updateSettings}
+      />
     </>
   );
 }

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 
+import ActionRow from '../../../components/ActionRow';
 import Button from '../../../components/Button';
 import DeleteSection from '../../../components/DeleteSection';
 import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
 import { getNameError, normalizeName, suggestProfileColor } from '../../../domain/profile';
 import useDeleteConfirmation from '../../../hooks/useDeleteConfirmation';
 import useSortedStudents from '../../../hooks/useSortedStudents';
 import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard';
 import { useStudentStore } from '../../../stores';
+import ClassLinks from './ClassLinks';
 import ProfileForm from './ProfileForm';
 import ProfilePicker from './ProfilePicker';
 
-export default function ProfileEditorScreen() {
+export default function ProfileEditorScreen({ navigation }) {
   const profiles = useSortedStudents().map((student) => student.profile);
   const addProfiles = useStudentStore((state) => state.addProfiles);
   const updateProfiles = useStudentStore((state) => state.updateProfiles);
@@ -64,11 +67,24 @@ export default function ProfileEditorScreen() {
       }
     >
       {profiles.length > 0 && (
-        <ProfilePicker profiles={profiles} selectedId={selectedId} onSelect={handleSelect} />
+        <>
+          <ClassLinks />
+          <ProfilePicker profiles={profiles} selectedId={selectedId} onSelect={handleSelect} />
+        </>
       )}
       <ProfileForm draft={draft} onChange={setEditedDraft} />
       {selectedProfile && (
         <DeleteSection title={`Delete ${selectedProfile.name}`} onPress={handleDelete} />
+      )}
+      {profiles.length === 0 && (
+        <Section>
+          <ActionRow
+            icon="people"
+            title="Add several students"
+            subtitle="Paste your class list"
+            onPress={() => navigation.navigate('RosterImport')}
+          />
+        </Section>
       )}
     </Screen>
   );

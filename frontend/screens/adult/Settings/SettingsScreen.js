@@ -14,6 +14,7 @@ import useStudent from '../../../hooks/useStudent';
 import { useAppSettingsStore, useEntitlementStore, useLifecycleStore } from '../../../stores';
 import { useColors } from '../../../theme';
 import EmailSection from './EmailSection';
+import FluencyThresholdRow from './FluencyThresholdRow';
 
 export default function SettingsScreen({ navigation, route }) {
   const { profileId } = route.params;
@@ -50,6 +51,7 @@ export default function SettingsScreen({ navigation, route }) {
           subtitle={formatFullSettings(getDefaultSettings(profile, fullVersion))}
           onPress={() => navigation.navigate('DefaultTest', { profileId })}
         />
+        <FluencyThresholdRow profile={profile} />
         <SwitchRow
           icon="volume-high"
           title="Sound"

@@ -11,19 +11,23 @@ import Row from '../../../components/Row';
 import SwipeToDelete from '../../../components/SwipeToDelete';
 import { formatTime } from '../../../domain/calendar';
 import { formatScore, formatSettings } from '../../../domain/formatting';
+import { OPERATIONS } from '../../../domain/operations';
 import { calculateScorePercent } from '../../../domain/scoring';
-import { getTestDate } from '../../../domain/testLifecycle';
-import { SPACING } from '../../../theme';
+import { getTestDate, isTargetedPractice } from '../../../domain/testLifecycle';
+import { SPACING, useColors } from '../../../theme';
 import { getTestBadge } from './getTestBadge';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete test' }];
 
 export default memo(function HistoryRow({ summary, onOpen, onDelete }) {
+  const { primary, secondary } = useColors();
   const isFinished = summary.status === 'finished';
   const percent = isFinished ? calculateScorePercent(summary) : 0;
   const title = isFinished ? formatScore(summary) : 'Not finished';
   const badge = getTestBadge(summary);
-  const description = formatSettings(summary.settings);
+  const description = isTargetedPractice(summary)
+    ? `Tricky facts · ${OPERATIONS[summary.settings.operation].title}`
+    : formatSettings(summary.settings);
   const time = formatTime(getTestDate(summary));
 
   return (
@@ -35,7 +39,12 @@ export default memo(function HistoryRow({ summary, onOpen, onDelete }) {
         onPress={() => onOpen(summary)}
         style={styles.card}
       >
-        <ProgressRing size={56} strokeWidth={6} fraction={percent / 100}>
+        <ProgressRing
+          size={56}
+          strokeWidth={6}
+          fraction={percent / 100}
+          color={isTargetedPractice(summary) ? secondary : primary}
+        >
           {isFinished ? (
             <Numeral fontSize={14}>{percent}%</Numeral>
           ) : (

@@ -12,6 +12,8 @@ import useLayout from '../../../hooks/useLayout';
 import useStudent from '../../../hooks/useStudent';
 import LinkCard from './LinkCard';
 import NextTestCard from './NextTestCard';
+import TargetedPracticeCard from './TargetedPracticeCard';
+import WeekStrip from './WeekStrip';
 
 const LONG_NAME_LENGTH = 7;
 
@@ -41,8 +43,12 @@ export default function HomeScreen({ navigation, route }) {
       {student.interruptedTest ? (
         <ResumeCard student={student} />
       ) : (
-        <NextTestCard profile={profile} onStart={() => openScreen('TestSetup')} />
+        <>
+          <NextTestCard profile={profile} onStart={() => openScreen('TestSetup')} />
+          <TargetedPracticeCard profile={profile} />
+        </>
       )}
+      <WeekStrip practiceDays={stats.practiceDays} />
       <Grid columnCount={hasLargeText ? 1 : 2}>
         <LinkCard
           icon="time"

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import AppText from '../../../components/AppText';
 import Header from '../../../components/Header';
@@ -7,7 +7,10 @@ import NoTestsState from '../../../components/NoTestsState';
 import Screen from '../../../components/Screen';
 import { isScoredTest } from '../../../domain/scoring';
 import useHistoryQuery from '../../../hooks/useHistoryQuery';
+import useRatedFacts from '../../../hooks/useRatedFacts';
 import ChartsCard from './ChartsCard';
+import FactMapCard from './FactMapCard';
+import FactSheet from './FactSheet';
 
 const CHART_QUERY = { limit: 30, filter: isScoredTest };
 
@@ -16,6 +19,8 @@ export default function ProgressScreen({ route }) {
   const result = useHistoryQuery(
     useCallback((history) => history.loadSummaries(profileId, CHART_QUERY), [profileId]),
   );
+  const factsByOperation = useRatedFacts(profileId);
+  const [selectedFact, setSelectedFact] = useState(null);
   const testCount = result?.summaries.length;
 
   const header = (
@@ -29,7 +34,12 @@ export default function ProgressScreen({ route }) {
   );
 
   return (
-    <Screen header={header}>
+    <Screen
+      header={header}
+      overlay={
+        selectedFact && <FactSheet fact={selectedFact} onClose={() => setSelectedFact(null)} />
+      }
+    >
       {!result && <LoadingState />}
       {testCount === 0 && (
         <NoTestsState
@@ -39,6 +49,13 @@ export default function ProgressScreen({ route }) {
         />
       )}
       {testCount > 0 && <ChartsCard summaries={result.summaries.toReversed()} />}
+      {result && factsByOperation && (
+        <FactMapCard
+          factsByOperation={factsByOperation}
+          initialOperation={result.summaries[0]?.settings.operation}
+          onSelectFact={setSelectedFact}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import CelebrationCard from '../../../components/CelebrationCard';
 import Grid from '../../../components/Grid';
 import NewAchievementsCard from '../../../components/NewAchievementsCard';
 import ProblemGrid from '../../../components/ProblemGrid';
@@ -10,7 +11,11 @@ import Screen from '../../../components/Screen';
 import StatCard from '../../../components/StatCard';
 import TestEmailStatus from '../../../components/TestEmailStatus';
 import { formatDuration, formatRate, formatSpokenDuration } from '../../../domain/formatting';
-import { calculateProblemsPerMinute, countUncorrected } from '../../../domain/scoring';
+import {
+  calculateCorrectPerMinute,
+  calculateProblemsPerMinute,
+  countUncorrected,
+} from '../../../domain/scoring';
 import useAdultNavigation from '../../../hooks/useAdultNavigation';
 import useLayout from '../../../hooks/useLayout';
 import useStudent from '../../../hooks/useStudent';
@@ -66,6 +71,13 @@ export default function ResultsScreen({ navigation, route }) {
         <StatCard label="Per minute" value={formatRate(calculateProblemsPerMinute(test))} />
         <StatCard label="To correct" value={countUncorrected(test)} />
       </Grid>
+      {outcome.isPersonalBest && (
+        <CelebrationCard
+          icon="rocket"
+          title="New personal best"
+          subtitle={`${formatRate(calculateCorrectPerMinute(test))} right answers a minute`}
+        />
+      )}
       <NewAchievementsCard unlocks={outcome.newUnlocks} />
       <TestEmailStatus testId={test.id} />
       <Card style={styles.answers}>

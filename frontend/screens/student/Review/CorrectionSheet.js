@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import Button from '../../../components/Button';
 import QuestionSheet from '../../../components/QuestionSheet';
 import useAnnouncement from '../../../hooks/useAnnouncement';
+import PictureHint from './PictureHint';
 
 function formatSubtitle(problem, wrongAnswers) {
   if (wrongAnswers.length > 0) {
@@ -12,6 +14,7 @@ function formatSubtitle(problem, wrongAnswers) {
 
 export default function CorrectionSheet({ problem, onCorrect, onClose }) {
   const [wrongAnswers, setWrongAnswers] = useState([]);
+  const [isHintRequested, setIsHintRequested] = useState(false);
   const subtitle = formatSubtitle(problem, wrongAnswers);
   useAnnouncement(subtitle);
 
@@ -31,6 +34,18 @@ export default function CorrectionSheet({ problem, onCorrect, onClose }) {
       wrongAnswerCount={wrongAnswers.length}
       onAnswer={handleAnswer}
       onClose={onClose}
-    />
+    >
+      {isHintRequested || wrongAnswers.length > 0 ? (
+        <PictureHint problem={problem} />
+      ) : (
+        <Button
+          label="Show a hint"
+          icon="bulb"
+          variant="secondary"
+          isSmall
+          onPress={() => setIsHintRequested(true)}
+        />
+      )}
+    </QuestionSheet>
   );
 }

@@ -7,14 +7,15 @@ import Row from '../../../components/Row';
 import { formatDayAndTime } from '../../../domain/calendar';
 import { formatRange, formatScore } from '../../../domain/formatting';
 import { OPERATIONS } from '../../../domain/operations';
-import { getTestDate } from '../../../domain/testLifecycle';
+import { getTestDate, isTargetedPractice } from '../../../domain/testLifecycle';
 
 export default function ReviewSummaryCard({ test, correctableCount }) {
   const { settings } = test;
+  const scopeText = isTargetedPractice(test) ? 'tricky facts' : formatRange(settings);
   return (
     <Card>
       <ListRow
-        title={`${OPERATIONS[settings.operation].title}, ${formatRange(settings)}`}
+        title={`${OPERATIONS[settings.operation].title}, ${scopeText}`}
         subtitle={formatDayAndTime(getTestDate(test))}
       >
         {test.status === 'finished' ? (

@@ -33,7 +33,7 @@ function ProgressBar({ problemCount }) {
 
 export default function TestRunHeader({ onFinish }) {
   const styles = useStyles();
-  const { problemCount, timerSeconds } = useTestRunStore((state) => state.test.settings);
+  const { problemCount, timerSeconds, hideClock } = useTestRunStore((state) => state.test.settings);
 
   return (
     <>
@@ -41,7 +41,7 @@ export default function TestRunHeader({ onFinish }) {
         <View style={styles.side}>
           <ProblemCounter problemCount={problemCount} />
         </View>
-        {timerSeconds !== null && <CountdownClock />}
+        {timerSeconds !== null && !hideClock && <CountdownClock />}
         <View style={[styles.side, styles.endSide]}>
           <Button label="Finish" variant="secondary" isSmall onPress={onFinish} />
         </View>
