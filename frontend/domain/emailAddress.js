@@ -11,7 +11,7 @@ const ADDRESS_PATTERN = new RegExp(
 // Mail software would decode a local part that contains this to a different address.
 const ENCODED_WORD_START = '=?';
 // An entry as mail programs copy it: Ana Rivera <ana@example.com>
-const NAMED_ADDRESS_PATTERN = /(?:"[^"]*" *|[^<>@,;\n"]*)<([^<>]*)>/g;
+const NAMED_ADDRESS_PATTERN = /(?:^|[\s,;])(?:"[^"]*" *|[^<>@,;\n"]*)<([^<>]*)>/g;
 
 export const INVALID_ADDRESS_MESSAGE = 'Enter a valid email address, like name@example.com';
 

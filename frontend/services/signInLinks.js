@@ -1,18 +1,14 @@
 import * as Linking from 'expo-linking';
 
-function parseToken(url) {
-  const { hostname, path, queryParams } = Linking.parse(url);
-  // "sign-in" is the hostname in a build's link and the path in Expo Go's.
-  const isSignInLink = hostname === 'sign-in' || path === 'sign-in';
-  return isSignInLink && typeof queryParams?.token === 'string' ? queryParams.token : null;
-}
+// Matches a build's sumtick://sign-in and Expo Go's exp://host/--/sign-in. Tokens are URL-safe.
+const SIGN_IN_LINK_PATTERN = /\/sign-in\/?\?token=([\w-]+)/;
 
 export function createSignInLinks() {
   return {
     /** Calls `listener(token)` for the magic link that launched the app and for later ones. */
     subscribe(listener) {
       function handleUrl(url) {
-        const token = url && parseToken(url);
+        const token = url?.match(SIGN_IN_LINK_PATTERN)?.[1];
         if (token) {
           listener(token);
         }
