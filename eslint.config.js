@@ -38,7 +38,7 @@ const PACKAGE_INDEXES = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/n
   (name) => ({ name, message: 'Import the subpath of the module that you use.' }),
 );
 
-const JEST_FILES = ['**/*.test.js', 'frontend/test/**', 'bench/app/**'];
+const JEST_FILES = ['**/*.test.js', 'frontend/test/**'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'backend/', 'frontend/services/api/schema.d.ts']),

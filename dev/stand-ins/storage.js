@@ -26,5 +26,7 @@ export async function createDemoStorage(dataSetName, faultName) {
   }
   const storage = await createSeededStorage(DATA_SETS[dataSetName]());
   FAULT_INJECTORS[faultName]?.(storage);
+  // The benchmark defines this hook to count reads.
+  globalThis.onDemoStorageReady?.(storage);
   return storage;
 }
