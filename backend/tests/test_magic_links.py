@@ -164,3 +164,16 @@ def test_loading_the_landing_page_consumes_nothing(client, secrets):
     client.get(f"/auth/magic/open#token={secrets.token}")
 
     assert client.verify_token(secrets.token).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_status"), [("adult@example.com", 200), ("other@example.com", 401)]
+)
+def test_link_with_an_address_must_have_been_sent_to_it(
+    client, receive_sign_in_secrets, address, expected_status
+):
+    token = receive_sign_in_secrets("adult@example.com").token
+
+    response = client.post("/auth/magic/verify", json={"token": token, "email": address})
+
+    assert response.status_code == expected_status

@@ -61,9 +61,14 @@ def get_landing_page() -> Response:
 @blueprint.document_errors(ErrorCode.INVALID_LINK, ErrorCode.INVALID_CODE, ErrorCode.RATE_LIMITED)
 @limiter.limit(VERIFICATION_LIMIT_PER_IP)
 def verify_magic_link(body: dict[str, str]) -> dict[str, object]:
-    """Sign in with either the link's `token`, or `email` and `code`."""
+    """Sign in with either the link's `token`, or `email` and `code`.
+
+    When `email` accompanies `token`, a link that was sent to another address is invalid.
+    """
     if "token" in body:
         address = consume_token(body["token"])
+        if body.get("email", address) != address:
+            raise ApiError(ErrorCode.INVALID_LINK)
     else:
         address = body["email"]
         consume_code(address, body["code"])

@@ -40,7 +40,7 @@ class VerificationRequestSchema(CamelCaseSchema):
 
     @validates_schema
     def validate_combination(self, body: dict[str, str], **_kwargs: Any) -> None:
-        if set(body) not in ({"token"}, {"email", "code"}):
+        if set(body) not in ({"token"}, {"token", "email"}, {"email", "code"}):
             raise ValidationError("Must have either token, or email and code.")
 
 

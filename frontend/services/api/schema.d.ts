@@ -115,7 +115,10 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Sign in with either the link's `token`, or `email` and `code`. */
+        /**
+         * Sign in with either the link's `token`, or `email` and `code`.
+         * @description When `email` accompanies `token`, a link that was sent to another address is invalid.
+         */
         post: operations["verifyMagicLink"];
         delete?: never;
         options?: never;
