@@ -15,6 +15,11 @@ module.exports = {
     bundleIdentifier: 'app.sumtick',
     buildNumber: '1',
     supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // This locks iPhones only; iPads use the key with the ~ipad suffix.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

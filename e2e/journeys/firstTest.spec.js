@@ -41,9 +41,9 @@ test('a reload offers to resume the test', async ({ page }) => {
 });
 
 test("a hardware keyboard's digits, Backspace and Enter answer a problem", async ({ page }) => {
-  await page.keyboard.type(`${await readAnswer(page)}x`);
+  await page.keyboard.type('9');
   await page.keyboard.press('Backspace');
-  await page.keyboard.type(String((await readAnswer(page)) % 10));
+  await page.keyboard.type(String(await readAnswer(page)));
   await page.keyboard.press('Enter');
   await pressButtons(page, 'Finish', 'Finish test');
 

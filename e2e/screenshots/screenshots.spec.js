@@ -4,6 +4,8 @@ const { expect, test } = require('@playwright/test');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SETTLE_DELAY_MS = 400;
+const UNLABELED_CONTROLS =
+  ':is(input, textarea, [tabindex="0"]):not([aria-label], [aria-hidden]), [tabindex="0"]:not([role])';
 
 const DEVICES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -34,6 +36,7 @@ for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
         await expect(page.getByRole('heading').first()).toBeVisible();
 
         await open?.(page);
+        await expect(page.locator(UNLABELED_CONTROLS)).toHaveCount(0);
 
         for (const colorScheme of ['light', 'dark']) {
           await page.emulateMedia({ colorScheme });

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useAnnouncement from '../hooks/useAnnouncement';
 import useLayout from '../hooks/useLayout';
-import { createStylesHook, RADIUS, SPACING } from '../theme';
+import { createStylesHook, FORM_MAX_WIDTH, RADIUS, SPACING } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -13,7 +13,8 @@ import Row from './Row';
 export default function Sheet({ title, subtitle, footer, isAnimated, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape, isShort } = useLayout();
+  const isFooterBeside = Boolean(footer) && isLandscape && isShort;
   const paddingBottom = Math.max(isTablet ? 0 : insets.bottom, SPACING.lg);
   useAnnouncement(title);
 
@@ -26,7 +27,12 @@ export default function Sheet({ title, subtitle, footer, isAnimated, onClose, ch
       <View
         role="dialog"
         aria-label={title}
-        style={[styles.sheet, isTablet && styles.panel, { paddingBottom }]}
+        style={[
+          styles.sheet,
+          isTablet && styles.panel,
+          isFooterBeside && styles.wideSheet,
+          { paddingBottom },
+        ]}
       >
         <Row>
           <View style={styles.titles}>
@@ -41,14 +47,17 @@ export default function Sheet({ title, subtitle, footer, isAnimated, onClose, ch
           </View>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer}
+        <View style={[styles.body, isFooterBeside && styles.horizontalBody]}>
+          <ScrollView
+            style={isFooterBeside && styles.column}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={isFooterBeside && styles.column}>{footer}</View>}
+        </View>
       </View>
     </Overlay>
   );
@@ -70,6 +79,10 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   panel: { borderRadius: RADIUS.sheet },
+  wideSheet: { maxWidth: FORM_MAX_WIDTH },
+  body: { flexShrink: 1, gap: SPACING.md },
+  horizontalBody: { flexDirection: 'row' },
+  column: { flex: 1 },
   titles: { flex: 1 },
   content: { gap: SPACING.md },
 }));
