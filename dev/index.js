@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { Suspense, use } from 'react';
+import { useEffect, useState } from 'react';
 
 import App from '../frontend/App';
 import { createDevServices } from './createDevServices';
@@ -7,11 +7,13 @@ import { createDevServices } from './createDevServices';
 const servicesPromise = createDevServices();
 
 function DevApp() {
-  return <App services={use(servicesPromise)} />;
+  const [services, setServices] = useState(null);
+
+  useEffect(() => {
+    servicesPromise.then(setServices);
+  }, []);
+
+  return services && <App services={services} />;
 }
 
-registerRootComponent(() => (
-  <Suspense>
-    <DevApp />
-  </Suspense>
-));
+registerRootComponent(DevApp);

@@ -8,29 +8,26 @@ import DialogHost from './components/DialogHost';
 import AppNavigator from './navigation/AppNavigator';
 import { StoresContext } from './stores';
 import { createStores } from './stores/createStores';
-import { createStylesHook } from './theme';
+import { ThemeProvider } from './theme';
 
 /** @param services The app's I/O, in the shape that `createServices` returns. */
 export default function App({ services }) {
-  const styles = useStyles();
   const [stores] = useState(() => createStores(services));
 
   return (
     <StoresContext value={stores}>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <AppLoader>
-            <DialogHost>
-              <AppNavigator />
-            </DialogHost>
-          </AppLoader>
+          <ThemeProvider>
+            <AppLoader>
+              <DialogHost>
+                <AppNavigator />
+              </DialogHost>
+            </AppLoader>
+          </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </StoresContext>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1, backgroundColor: colors.background },
-}));

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,26 +11,29 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /**
  * A key that fires on touch down. It uses a gesture handler because Pressable follows one touch at
- * a time, which drops a key pressed before the previous one is released. The pressed state is an
- * Animated value, so a key press renders no key.
+ * a time, which drops a key pressed before the previous one is released.
  */
 export default function KeypadKey({ label, icon, variant = 'secondary', height, onPress }) {
   const { fill, border, edge, text } = getButtonColors(useColors(), variant);
   const [translateY] = useState(() => new Animated.Value(0));
 
-  const tapGesture = useMemo(() => {
-    function moveFace(toValue) {
-      Animated.timing(translateY, { toValue, duration: 0, useNativeDriver: true }).start();
-    }
-    return Gesture.Tap()
-      .runOnJS(true)
-      .withTestId(`key-${label}`)
-      .onBegin(() => {
-        moveFace(EDGE_HEIGHT);
-        onPress(label);
-      })
-      .onFinalize(() => moveFace(0));
-  }, [label, onPress, translateY]);
+  useEffect(() => {
+    // Hands the value to the native driver, after which setValue moves the key without a render.
+    Animated.timing(translateY, { toValue: 0, duration: 0, useNativeDriver: true }).start();
+  }, [translateY]);
+
+  const tapGesture = useMemo(
+    () =>
+      Gesture.Tap()
+        .runOnJS(true)
+        .withTestId(`key-${label}`)
+        .onBegin(() => {
+          translateY.setValue(EDGE_HEIGHT);
+          onPress(label);
+        })
+        .onFinalize(() => translateY.setValue(0)),
+    [label, onPress, translateY],
+  );
 
   const faceStyle = { backgroundColor: fill, borderColor: border, transform: [{ translateY }] };
 

@@ -3,9 +3,14 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACING, useColors } from '../theme';
 
 export default function LoadingState() {
-  const { primary } = useColors();
+  const { background, primary } = useColors();
   return (
-    <ActivityIndicator aria-label="Loading" size="large" color={primary} style={styles.indicator} />
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={primary}
+      style={[styles.indicator, { backgroundColor: background }]}
+    />
   );
 }
 

@@ -40,8 +40,6 @@ export default function QuestionSheet({
           wrongAnswerCount={wrongAnswerCount}
           entry={entry}
           feedback={wrongAnswerCount > 0 && entry === '' ? 'wrong' : null}
-          onChangeEntry={(text) => setEntry(normalizeEntry(text))}
-          onSubmit={handleSubmit}
         />
         {children}
       </Card>

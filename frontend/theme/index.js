@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
@@ -13,8 +14,16 @@ export const TABLET_MIN_WIDTH = 768;
 export const FORM_MAX_WIDTH = 640;
 export const GRID_MAX_WIDTH = 1040;
 
+const ColorsContext = createContext(LIGHT_COLORS);
+
+/** Follows the system's color scheme. */
+export function ThemeProvider({ children }) {
+  const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return <ColorsContext value={colors}>{children}</ColorsContext>;
+}
+
 export function useColors() {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ColorsContext);
 }
 
 /** Returns a hook that gives the style sheet of `getStyles(colors)` for the system's scheme. */
@@ -23,6 +32,6 @@ export function createStylesHook(getStyles) {
   const darkStyles = StyleSheet.create(getStyles(DARK_COLORS));
 
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return useColors() === DARK_COLORS ? darkStyles : lightStyles;
   };
 }

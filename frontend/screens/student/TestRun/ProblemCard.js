@@ -12,6 +12,7 @@ import { createRange } from '../../../domain/range';
 import useElementSize from '../../../hooks/useElementSize';
 import { useTestRunStore } from '../../../stores';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../../theme';
+import FeedbackIcon from './FeedbackIcon';
 import TestAnswerBox from './TestAnswerBox';
 import VerticalProblem from './VerticalProblem';
 
@@ -52,7 +53,10 @@ export default function ProblemCard({ profile }) {
       <View>
         <VerticalProblem fontSize={fontSize} />
         <View style={[styles.line, lineStyle]} />
-        <TestAnswerBox fontSize={fontSize} />
+        <View style={styles.answer}>
+          <TestAnswerBox fontSize={fontSize} />
+          <FeedbackIcon size={0.58 * fontSize} />
+        </View>
       </View>
       <Row gap={6} style={styles.student}>
         <Avatar profile={profile} size={24} />
@@ -72,6 +76,7 @@ export default function ProblemCard({ profile }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 0, overflow: 'hidden' },
+  answer: { justifyContent: 'center' },
   line: { borderRadius: RADIUS.round },
   student: { position: 'absolute', top: SPACING.md, left: SPACING.md, maxWidth: '34%' },
   name: { flexShrink: 1 },
