@@ -20,6 +20,9 @@ module.exports = {
   'roster-preview': createManageState('family', 'Add several students', (page) =>
     typeText(page, 'Names', 'Rivera, Ana\nMia\nOkonkwo-Richardson, Chidi\nBen'),
   ),
+  'roster-invalid-name': createManageState('family', 'Add several students', (page) =>
+    typeText(page, 'Names', 'Ben, Alexandria-Josephine-Marie'),
+  ),
   worksheets: createManageState('family', 'Worksheets'),
   'worksheets-preview': createManageState('family', 'Worksheets', (page) =>
     page.getByLabel('Preview of version 1').scrollIntoViewIfNeeded(),

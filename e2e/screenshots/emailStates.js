@@ -12,8 +12,8 @@ async function openDraft(page, addresses = 'dad@example.com') {
   await openLatestTest(page, 'Mia');
   await pressGatedButton(page, 'Email');
   await page.getByRole('checkbox').first().click();
-  await typeText(page, 'To', addresses);
   await typeText(page, 'Note (optional)', 'Faster every day this week!');
+  await typeText(page, 'To', addresses);
 }
 
 function createSendState(apiMode, { addresses, continueOpening } = {}) {
@@ -64,6 +64,7 @@ module.exports = {
   'outbox-empty': { query: SIGNED_IN_QUERY, open: (page) => openSettings(page, /^Outbox/) },
   'sign-in': { query: 'data=family', open: (page) => openSettings(page, /^Sign in/) },
   'sign-in-offline': { query: 'data=family&api=offline', open: requestLink },
+  'sign-in-throttled': { query: 'data=family&api=429', open: requestLink },
   'sign-in-code': { query: 'data=family', open: requestLink },
   'sign-in-wrong-code': {
     query: 'data=family',
@@ -82,6 +83,10 @@ module.exports = {
       await typeText(page, 'Password', 'incorrect');
       await pressButtons(page, 'Sign in');
     },
+  },
+  'account-signed-out': {
+    query: SIGNED_IN_QUERY,
+    open: (page) => openSettings(page, /^Account/, 'Sign out'),
   },
   account: { query: SIGNED_IN_QUERY, open: (page) => openSettings(page, /^Account/) },
 };

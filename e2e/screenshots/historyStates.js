@@ -94,7 +94,7 @@ module.exports = {
     query: 'data=class',
     async open(page) {
       await pressButtons(page, /^Alex/, /^Progress/);
-      await page.getByRole('radio', { name: 'Across 12 to 20' }).click();
+      await page.getByRole('radio', { name: 'Across 11 to 20' }).click();
       await page.getByText('Tap a fact').scrollIntoViewIfNeeded();
     },
   },

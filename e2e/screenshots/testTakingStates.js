@@ -71,6 +71,26 @@ module.exports = {
     },
   },
   run: { query: 'data=interrupted', open: (page) => pressButtons(page, "Resume Mia's test", '1') },
+  'run-hidden-clock': {
+    query: 'data=family',
+    async open(page) {
+      await pressButtons(page, /^Mia,/, 'Start Test', 'More options');
+      await page.getByRole('switch', { name: 'Hide the clock' }).click();
+      await pressButtons(page, 'Start');
+    },
+  },
+  'practice-run': {
+    query: 'data=family',
+    open: (page) => pressButtons(page, /^Mia,/, /^Practice/),
+  },
+  'practice-in-history': {
+    query: 'data=family',
+    async open(page) {
+      await pressButtons(page, /^Mia,/, /^Practice/);
+      await answerProblems(page, { count: 4 });
+      await pressButtons(page, 'Finish', 'Finish test', 'Done', /^History/);
+    },
+  },
   'run-wrong': { query: 'data=interrupted', open: (page) => showFeedback(page, '14') },
   'run-right': { query: 'data=interrupted', open: (page) => showFeedback(page, '15') },
   'run-last-seconds': {

@@ -20,13 +20,13 @@ export default function OutboxMessageCard({ message }) {
   const retryMessage = useOutboxStore((state) => state.retryMessage);
   const removeMessages = useOutboxStore((state) => state.removeMessages);
   const confirmDeletion = useDeleteConfirmation();
-  const { chip, needsSignIn } = useMessageStatus(message);
+  const { chip, description, needsSignIn } = useMessageStatus(message);
   const isQueued = message.status === 'queued';
   const hasFailed = message.status === 'failed';
 
-  async function handleRetry() {
+  async function handleRetry(fields) {
     if (await requestAdultAccess()) {
-      retryMessage(message.id);
+      retryMessage(message.id, fields);
     }
   }
 
@@ -51,11 +51,9 @@ export default function OutboxMessageCard({ message }) {
       </Row>
       <ListRow title={message.title} subtitle={`To ${message.to.join(', ')}`} />
       {hasFailed && <FieldError message={message.lastError} />}
-      {isQueued && (
+      {description && (
         <AppText variant="caption" tone="neutral">
-          {needsSignIn
-            ? `It will send when ${message.adultEmail} signs in.`
-            : 'It will send by itself when SumTick can connect.'}
+          {description}
         </AppText>
       )}
       {(isQueued || hasFailed) && (
@@ -68,10 +66,18 @@ export default function OutboxMessageCard({ message }) {
               label={hasFailed ? 'Retry' : 'Send now'}
               variant={hasFailed ? 'primary' : 'secondary'}
               isSmall
-              onPress={handleRetry}
+              onPress={() => handleRetry()}
             />
           )}
         </Grid>
+      )}
+      {hasFailed && message.hasAttachment && (
+        <Button
+          label="Send without the page"
+          variant="secondary"
+          isSmall
+          onPress={() => handleRetry({ hasAttachment: false })}
+        />
       )}
     </Card>
   );

@@ -39,7 +39,7 @@ export default function Overlay({ isAnimated = true, onClose, style, children })
 
   return (
     <Animated.View
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, isAnimated && { opacity }]}
     >

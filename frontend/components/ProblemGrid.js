@@ -5,7 +5,8 @@ import { COMPACT_MAX_FONT_SCALE, FORM_MAX_WIDTH, SPACING } from '../theme';
 import Grid from './Grid';
 import ProblemTile from './ProblemTile';
 
-const LARGE_COLUMN_WIDTH = 84;
+const MAX_COLUMN_COUNT = 10;
+const LARGE_COLUMN_WIDTH = 85;
 const SMALL_COLUMN_WIDTH = 62;
 const SMALL_CHARACTER_WIDTH = 9;
 // The padding of the screen and of a card, on both sides.
@@ -20,14 +21,22 @@ function getColumnWidth(problems, isLarge) {
 }
 
 /** Every problem in the color of its state. With `onCorrect`, the red ones are buttons. */
-export default function ProblemGrid({ problems, isLarge = false, onCorrect }) {
+export default function ProblemGrid({
+  problems,
+  isLarge = false,
+  screenMaxWidth = FORM_MAX_WIDTH,
+  onCorrect,
+}) {
   const { width, fontScale } = useLayout();
-  const gridWidth = Math.min(width, FORM_MAX_WIDTH) - HORIZONTAL_PADDING;
+  const gridWidth = Math.min(width, screenMaxWidth) - HORIZONTAL_PADDING;
   const textScale = Math.min(Math.max(fontScale, 1), COMPACT_MAX_FONT_SCALE);
   const columnCount = Math.floor(gridWidth / (getColumnWidth(problems, isLarge) * textScale));
 
   return (
-    <Grid columnCount={Math.max(1, columnCount)} gap={isLarge ? SPACING.sm : 6}>
+    <Grid
+      columnCount={Math.min(MAX_COLUMN_COUNT, Math.max(1, columnCount))}
+      gap={isLarge ? SPACING.sm : 6}
+    >
       {problems.map((problem, index) => (
         <ProblemTile
           key={index}

@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { formatDuration } from '../domain/formatting';
 import { getFirstName } from '../domain/profile';
-import { advanceClock, findCurrentProblem, getRemainingSeconds } from '../domain/testLifecycle';
+import { findCurrentProblem, getRemainingSeconds } from '../domain/testLifecycle';
 import { useConfirmationStore, useHistoryStore, useTestRunStore } from '../stores';
 import { SPACING } from '../theme';
 import Avatar from './Avatar';
@@ -12,9 +12,9 @@ import Card from './Card';
 import Grid from './Grid';
 import ListRow from './ListRow';
 
-function formatProgress(test, nowMs) {
+function formatProgress(test) {
   const position = `Problem ${findCurrentProblem(test).index + 1} of ${test.settings.problemCount}`;
-  const remainingSeconds = getRemainingSeconds(advanceClock(test, nowMs, 'hidden'));
+  const remainingSeconds = getRemainingSeconds(test);
   return remainingSeconds === null
     ? position
     : `${position} · ${formatDuration(remainingSeconds)} left`;
@@ -25,21 +25,16 @@ export default function ResumeCard({ student }) {
   const { profile, interruptedTest } = student;
   const navigation = useNavigation();
   const resumeTest = useTestRunStore((state) => state.resumeTest);
-  const archiveEndedTests = useHistoryStore((state) => state.archiveEndedTests);
+  const advanceInterruptedTests = useHistoryStore((state) => state.advanceInterruptedTests);
   const abandonInterruptedTest = useHistoryStore((state) => state.abandonInterruptedTest);
   const requestConfirmation = useConfirmationStore((state) => state.requestConfirmation);
-  const [nowMs, setNowMs] = useState(Date.now);
 
   useFocusEffect(
     useCallback(() => {
-      function handleTick() {
-        setNowMs(Date.now());
-        archiveEndedTests();
-      }
-      handleTick();
-      const interval = setInterval(handleTick, 1000);
+      advanceInterruptedTests();
+      const interval = setInterval(advanceInterruptedTests, 1000);
       return () => clearInterval(interval);
-    }, [archiveEndedTests]),
+    }, [advanceInterruptedTests]),
   );
 
   /** Opens the screen above the student's Home, also when this card is on Profiles. */
@@ -71,7 +66,7 @@ export default function ResumeCard({ student }) {
       <ListRow
         leading={<Avatar profile={profile} />}
         title={`${getFirstName(profile.name)}'s test is waiting`}
-        subtitle={formatProgress(interruptedTest, nowMs)}
+        subtitle={formatProgress(interruptedTest)}
       />
       <Grid columnCount={2} gap={SPACING.sm}>
         <Button label="Start over" variant="secondary" onPress={handleStartOver} />

@@ -66,7 +66,7 @@ export default function Screen({
           )}
           {footer && (
             <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
-              <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+              <View style={[styles.column, styles.footerContent]}>{footer}</View>
             </View>
           )}
         </View>
@@ -84,5 +84,5 @@ const useStyles = createStylesHook((colors) => ({
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.background },
   dividedFooter: { borderTopColor: colors.border },
-  footerContent: { gap: SPACING.sm },
+  footerContent: { gap: SPACING.sm, maxWidth: FORM_MAX_WIDTH },
 }));

@@ -19,7 +19,7 @@ export default function SliderCard({ label, value, min, max, step = 1, onChange 
       </Row>
       <Stepper label={label} value={value} min={min} max={max} step={step} onChange={onChange}>
         <Slider
-          aria-label={`${label}: ${value}`}
+          accessibilityLabel={`${label}: ${value}`}
           value={value}
           minimumValue={min}
           maximumValue={max}

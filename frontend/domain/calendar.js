@@ -23,7 +23,7 @@ export function formatShortDate(date) {
 
 /** "4:12 PM" */
 export function formatTime(date) {
-  return format(date, 'h:mm a');
+  return format(date, 'h:mm\u00A0a');
 }
 
 /** "Today", "Yesterday", "Tuesday, January 5" or, in another year, "December 14, 2026" */

@@ -4,6 +4,7 @@ import {
   calculateCorrectPerMinute,
   calculateProblemsPerMinute,
   calculateScorePercent,
+  hasComparableRate,
 } from './scoring';
 
 export const RECENT_TEST_COUNT = 5;
@@ -45,23 +46,30 @@ export function createOverviewRow({ profile, stats, summaries, factsByOperation 
   const operation = summaries[0]?.settings.operation ?? null;
   const operationTests = summaries.filter((summary) => summary.settings.operation === operation);
   const recentTests = operationTests.slice(0, RECENT_TEST_COUNT);
+  const recentRateTests = recentTests.filter(hasComparableRate);
   return {
     profile,
     operation,
     lastPracticeDay: stats.practiceDays.at(-1) ?? null,
     scorePercent: operation && Math.round(calculateMean(recentTests, calculateScorePercent)),
-    problemsPerMinute: operation && calculateMean(recentTests, calculateProblemsPerMinute),
-    trend: calculateTrend(operationTests),
+    problemsPerMinute:
+      recentRateTests.length > 0
+        ? calculateMean(recentRateTests, calculateProblemsPerMinute)
+        : null,
+    trend: calculateTrend(operationTests.filter(hasComparableRate)),
     weakFacts: listWeakFacts(Object.values(factsByOperation).flat()).slice(0, LISTED_FACT_COUNT),
   };
 }
 
+const MISSING_SORT_VALUE = Number.MAX_SAFE_INTEGER;
+const TREND_SORT_VALUES = { down: 0, flat: 1, up: 2 };
+
 const SORT_VALUE_GETTERS = {
   name: () => 0,
   lastPractice: (row) => (row.lastPracticeDay ? Date.parse(row.lastPracticeDay) : -1),
-  score: (row) => row.scorePercent ?? -1,
-  speed: (row) => row.problemsPerMinute ?? -1,
-  trend: (row) => Object.keys(TREND_LABELS).indexOf(row.trend),
+  score: (row) => row.scorePercent ?? MISSING_SORT_VALUE,
+  speed: (row) => row.problemsPerMinute ?? MISSING_SORT_VALUE,
+  trend: (row) => TREND_SORT_VALUES[row.trend] ?? MISSING_SORT_VALUE,
 };
 
 /** Sorts ascending, which puts the students who need attention first, and then by name. */

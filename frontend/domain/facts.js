@@ -1,6 +1,8 @@
 /** Rates each fact of one operation from a fact log: its recent finished tests, oldest first. */
-import { calculateAnswer, getFact } from './operations';
-import { isReached } from './testLifecycle';
+import { calculateAnswer, createEquation, getFact } from './operations';
+import { listFacts } from './problemGeneration';
+import { isReached, isTargetedPractice } from './testLifecycle';
+import { getSettingsKey } from './testSettings';
 
 export const FACT_LOG_TEST_COUNT = 30;
 const RATED_ATTEMPT_COUNT = 3;
@@ -18,7 +20,11 @@ export function addTestToFactLog(factLog, test) {
   const attempts = test.problems
     .filter(isReached)
     .map(({ a, b, given, responseTimeMs }) => [a, b, given, responseTimeMs]);
-  return [...factLog, { finishedAt: test.finishedAt, attempts }].slice(-FACT_LOG_TEST_COUNT);
+  // A targeted practice has no range of its own.
+  const settings = isTargetedPractice(test) ? null : test.settings;
+  return [...factLog, { finishedAt: test.finishedAt, settings, attempts }].slice(
+    -FACT_LOG_TEST_COUNT,
+  );
 }
 
 const countMisses = (attempts) => attempts.filter((attempt) => !attempt.isCorrect).length;
@@ -39,19 +45,36 @@ export function getFactLevel(attempts, thresholdSeconds) {
   return attempts.length >= 2 && attempts.slice(0, 2).every(isFluent) ? 'fluent' : 'developing';
 }
 
-/** Returns `{ first, second, a, b, op, attempts, level }` for every attempted fact. */
+function listPracticedRange(factLog) {
+  const settingsList = factLog.map((entry) => entry.settings).filter(Boolean);
+  const distinctSettings = new Map(
+    settingsList.map((settings) => [getSettingsKey(settings), settings]),
+  );
+  return [...distinctSettings.values()].flatMap(listFacts);
+}
+
+/** Returns `{ first, second, a, b, op, attempts, level }` for every fact in the practiced range. */
 export function rateFacts(factLog, { op, thresholdSeconds }) {
   const factsByKey = new Map();
+
+  function findOrAddFact(fact) {
+    const key = getFactKey(fact);
+    if (!factsByKey.has(key)) {
+      factsByKey.set(key, { ...fact, ...createEquation(op, fact), attempts: [] });
+    }
+    return factsByKey.get(key);
+  }
+
+  listPracticedRange(factLog).forEach(findOrAddFact);
   for (const { finishedAt, attempts } of factLog) {
     for (const [a, b, given, responseTimeMs] of attempts) {
-      const equation = { a, b, op };
-      const fact = getFact(equation);
-      const key = getFactKey(fact);
-      if (!factsByKey.has(key)) {
-        factsByKey.set(key, { ...fact, ...equation, attempts: [] });
-      }
-      const isCorrect = given === calculateAnswer(equation);
-      factsByKey.get(key).attempts.push({ finishedAt, given, responseTimeMs, isCorrect });
+      const isCorrect = given === calculateAnswer({ a, b, op });
+      findOrAddFact(getFact({ a, b, op })).attempts.push({
+        finishedAt,
+        given,
+        responseTimeMs,
+        isCorrect,
+      });
     }
   }
   return [...factsByKey.values()].map((fact) => {

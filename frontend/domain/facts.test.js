@@ -1,6 +1,5 @@
 import { buildFinishedTest } from '../test/builders';
 import { addTestToFactLog, getFactLevel, listWeakFacts, rateFacts } from './facts';
-import { formatProblem } from './formatting';
 
 const FAST = { isCorrect: true, responseTimeMs: 4000 };
 const SLOW = { isCorrect: true, responseTimeMs: 4001 };
@@ -10,7 +9,9 @@ function rateTests(problemLists) {
   const factLog = problemLists
     .map((problems) => buildFinishedTest({ problems }))
     .reduce(addTestToFactLog, []);
-  return rateFacts(factLog, { op: 'add', thresholdSeconds: 4 });
+  return rateFacts(factLog, { op: 'add', thresholdSeconds: 4 }).filter(
+    (fact) => fact.level !== 'unseen',
+  );
 }
 
 test.each([
@@ -61,5 +62,23 @@ test('lists the most missed weak fact first', () => {
     [{ a: 7, b: 8, given: 0 }],
   ]);
 
-  expect(listWeakFacts(facts).map(formatProblem)).toEqual(['7 + 8', '2 + 2']);
+  expect(listWeakFacts(facts)).toMatchObject([
+    { a: 7, b: 8 },
+    { a: 2, b: 2 },
+  ]);
+});
+
+test("covers a test's whole range, and only its fixed operand", () => {
+  const finishedTest = buildFinishedTest({
+    settings: { maxOperand: 2, fixedOperand: 9 },
+    problems: [{ a: 1, b: 9, given: 10 }],
+  });
+
+  const facts = rateFacts(addTestToFactLog([], finishedTest), { op: 'add', thresholdSeconds: 4 });
+
+  expect(facts.map(({ a, b, level }) => [a, b, level])).toEqual([
+    [0, 9, 'unseen'],
+    [1, 9, 'developing'],
+    [2, 9, 'unseen'],
+  ]);
 });

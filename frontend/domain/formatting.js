@@ -2,6 +2,8 @@ import { calculateAnswer, OPERATIONS } from './operations';
 import { calculateScorePercent } from './scoring';
 import { hasFixedOperand } from './testSettings';
 
+const joinWithoutBreak = (...words) => words.join('\u00A0');
+
 /** "1 test", "2 tests" */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -32,7 +34,7 @@ export function formatRate(perMinute) {
 
 /** "12 − 5" */
 export function formatProblem({ a, b, op }) {
-  return `${a} ${OPERATIONS[op].symbol} ${b}`;
+  return joinWithoutBreak(a, OPERATIONS[op].symbol, b);
 }
 
 /** "12 minus 5" */
@@ -51,7 +53,7 @@ export function formatRange(settings) {
 
 /** "2 min" */
 export function formatTimer({ timerSeconds }) {
-  return timerSeconds === null ? 'No timer' : `${timerSeconds / 60} min`;
+  return timerSeconds === null ? 'No timer' : joinWithoutBreak(timerSeconds / 60, 'min');
 }
 
 /** "Addition · 0 to 10 · 2 min" */

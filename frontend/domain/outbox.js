@@ -26,17 +26,18 @@ export function createMessage({ draft, summary, adult, nowMs, createId }) {
     status: 'queued',
     attempts: 0,
     lastAttemptAtMs: null,
+    wasOffline: false,
     lastError: null,
     idempotencyKey: createId(),
     emailId: null,
-    /** @type {'pending' | 'delivered' | 'refused' | null} The result after the server's 200. */
+    /** @type {'pending' | 'delivered' | 'refused' | 'unknown' | null} The result after a 200. */
     delivery: null,
   };
 }
 
 /** Returns how long a queued message waits for its next attempt. */
-export function getRetryDelayMs({ attempts, lastAttemptAtMs }, nowMs) {
-  if (lastAttemptAtMs === null || nowMs < lastAttemptAtMs) {
+export function getRetryDelayMs({ attempts, lastAttemptAtMs, wasOffline }, { nowMs, isOnline }) {
+  if (lastAttemptAtMs === null || nowMs < lastAttemptAtMs || (wasOffline && isOnline)) {
     return 0;
   }
   return Math.max(0, lastAttemptAtMs + RETRY_DELAYS_MS[attempts - 1] - nowMs);
@@ -48,7 +49,7 @@ export function markAccepted(message, emailId) {
 }
 
 /** @param {{ status: number | null, code: string }} error */
-export function markAttemptFailed(message, error, nowMs) {
+export function markAttemptFailed(message, error, { nowMs, wasOffline }) {
   if (error.status === 401) {
     return { ...message, status: 'queued', lastAttemptAtMs: null };
   }
@@ -59,6 +60,7 @@ export function markAttemptFailed(message, error, nowMs) {
     status: isTemporary && attempts < MAX_ATTEMPT_COUNT ? 'queued' : 'failed',
     attempts,
     lastAttemptAtMs: nowMs,
+    wasOffline,
     lastError: getErrorMessage(error.code),
   };
 }
@@ -73,7 +75,7 @@ export function applyDeliveryStatus(message, { emailId, status, failedRecipients
     const lastError = `Couldn't deliver to ${failedRecipients.join(', ')}.${othersText}`;
     return { ...message, status: 'failed', delivery: 'refused', to: failedRecipients, lastError };
   }
-  return { ...message, delivery: 'delivered', note: '', summary: null };
+  return { ...message, delivery: status, note: '', summary: null };
 }
 
 /** Keeps the idempotency key unless the server confirmed that delivery failed. */
@@ -93,7 +95,7 @@ export function requeueMessage(message, createId) {
   };
 }
 
-const isDelivered = (message) => message.delivery === 'delivered';
+const isDelivered = (message) => ['delivered', 'unknown'].includes(message.delivery);
 
 export function isOutboxFull(messages) {
   return messages.filter((message) => !isDelivered(message)).length >= MAX_UNDELIVERED_COUNT;

@@ -13,7 +13,7 @@ test('keeps the 100 newest delivered messages and every undelivered one', () => 
 });
 
 test('retries at once when the device clock was set back', () => {
-  expect(getRetryDelayMs({ attempts: 3, lastAttemptAtMs: 86_400_000 }, 0)).toBe(0);
+  expect(getRetryDelayMs({ attempts: 3, lastAttemptAtMs: 86_400_000 }, { nowMs: 0 })).toBe(0);
 });
 
 test('keeps the idempotency key on Retry when the server may have accepted the message', () => {

@@ -4,7 +4,7 @@ import { createSeededRandom } from '../test/seededRandom';
 import { calculateAnswer, getFact } from './operations';
 import { generateProblems } from './problemGeneration';
 import { createRange } from './range';
-import { getRangeError, INITIAL_TEST_SETTINGS } from './testSettings';
+import { getSettingsError, INITIAL_TEST_SETTINGS } from './testSettings';
 
 const EVERY_RANGE = createRange(0, 20).flatMap((minOperand) =>
   createRange(minOperand, 20).map((maxOperand) => ({ minOperand, maxOperand })),
@@ -14,7 +14,7 @@ describe.each(['add', 'sub', 'mul', 'div'])('for %s over every range', (operatio
   /** Asserts that `predicate(problems, settings)` holds for random seeds and problem counts. */
   function assertProperty(predicate) {
     const seedAndCount = [fc.integer({ min: 1, max: 1_000_000 }), fc.integer({ min: 5, max: 100 })];
-    for (const range of EVERY_RANGE.filter((entry) => !getRangeError({ operation, ...entry }))) {
+    for (const range of EVERY_RANGE.filter((entry) => !getSettingsError({ operation, ...entry }))) {
       const property = fc.property(...seedAndCount, (seed, problemCount) => {
         const settings = { operation, problemCount, ...range };
         return predicate(generateProblems(settings, createSeededRandom(seed)), settings);

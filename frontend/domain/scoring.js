@@ -34,3 +34,8 @@ export function countUncorrected(test) {
 export function isPerfectScore(test) {
   return countMissed(test) === 0;
 }
+
+/** A test that the student finished early has too few answers for its rate to be compared. */
+export function hasComparableRate(test) {
+  return test.endedBy !== 'user';
+}

@@ -7,8 +7,9 @@ import { INITIAL_TEST_SETTINGS } from './testSettings';
 const PROBLEM_COUNT = 20;
 const MAX_WEAK_FACT_COUNT = 5;
 const MAX_REPETITION_COUNT = 4;
-// Even the range 0 to this operand has enough distinct facts to fill a test.
-const MIN_FILLER_RANGE_MAX = 5;
+// Fewer distinct fillers than this would repeat too closely.
+const MIN_FILLER_COUNT = 5;
+const EASY_RANGE = { minOperand: 0, maxOperand: 3 };
 
 const listOperands = (facts) => facts.flatMap(({ first, second }) => [first, second]);
 
@@ -21,34 +22,43 @@ export function findTargetedOperation(factsByOperation, { preferredOperation, fu
   );
 }
 
-/** Returns the facts that are not weak: fluent ones, then developing ones, then unseen ones. */
+export function listTargetFacts(ratedFacts) {
+  return listWeakFacts(ratedFacts).slice(0, MAX_WEAK_FACT_COUNT);
+}
+
+/**
+ * Returns the practiced range's fluent facts, then its developing and unseen ones. A range with
+ * too few of them is supplemented with the easiest facts.
+ */
 function listFillerFacts(operation, ratedFacts, random) {
-  const seenKeys = new Set(ratedFacts.map(getFactKey));
-  const maxOperand = Math.max(MIN_FILLER_RANGE_MAX, ...listOperands(ratedFacts));
-  return [
-    ratedFacts.filter((fact) => fact.level === 'fluent'),
-    ratedFacts.filter((fact) => fact.level === 'developing'),
-    listFacts({ operation, minOperand: 0, maxOperand }).filter(
-      (fact) => !seenKeys.has(getFactKey(fact)),
+  const fillerFacts = ['fluent', 'developing', 'unseen'].flatMap((level) =>
+    shuffleElements(
+      ratedFacts.filter((fact) => fact.level === level),
+      random,
     ),
-  ].flatMap((facts) => shuffleElements(facts, random));
+  );
+  const usedKeys = new Set([...fillerFacts, ...listTargetFacts(ratedFacts)].map(getFactKey));
+  const easyFacts = listFacts({ operation, ...EASY_RANGE }).filter(
+    (fact) => !usedKeys.has(getFactKey(fact)),
+  );
+  const missingCount = Math.max(0, MIN_FILLER_COUNT - fillerFacts.length);
+  return [...fillerFacts, ...shuffleElements(easyFacts, random).slice(0, missingCount)];
 }
 
 /** Returns the `testType`, `settings` and `equations` of a test that repeats the weakest facts. */
 export function createTargetedPractice(operation, ratedFacts, random = Math.random) {
-  const weakFacts = listWeakFacts(ratedFacts);
-  const targetFacts = weakFacts.slice(0, MAX_WEAK_FACT_COUNT);
+  const targetFacts = listTargetFacts(ratedFacts);
   const repetitionCount = Math.min(
     MAX_REPETITION_COUNT,
     Math.floor(PROBLEM_COUNT / 2 / targetFacts.length),
   );
   const repeatedFacts = Array(repetitionCount).fill(targetFacts).flat();
 
-  const fillerFacts = [
-    ...listFillerFacts(operation, ratedFacts, random),
-    ...weakFacts.slice(MAX_WEAK_FACT_COUNT),
-  ];
-  const facts = fillerFacts.slice(0, PROBLEM_COUNT - repeatedFacts.length);
+  const fillerFacts = listFillerFacts(operation, ratedFacts, random);
+  const facts = Array.from(
+    { length: PROBLEM_COUNT - repeatedFacts.length },
+    (_, index) => fillerFacts[index % fillerFacts.length],
+  );
   repeatedFacts.forEach((fact, index) => {
     const evenlySpacedIndex = Math.floor(((index + 0.5) * PROBLEM_COUNT) / repeatedFacts.length);
     facts.splice(evenlySpacedIndex, 0, fact);

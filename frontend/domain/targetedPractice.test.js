@@ -77,3 +77,18 @@ test.each([
     expectedOperation,
   );
 });
+
+test('is untimed, with feedback', () => {
+  expect(createTargetedPractice('add', [WEAK_FACT]).settings).toMatchObject({
+    timerSeconds: null,
+    instantFeedback: true,
+  });
+});
+
+test('repeats the facts of a narrow practiced range instead of leaving it', () => {
+  const unseenFacts = createRange(0, 5).map((first) => ({ first, second: 8, level: 'unseen' }));
+
+  const { equations } = createTargetedPractice('mul', [WEAK_FACT, ...unseenFacts]);
+
+  expect(equations.map((equation) => equation.b)).toEqual(Array(20).fill(8));
+});

@@ -69,9 +69,9 @@ function finishTest(test, endedBy, finishedAtMs = test.clock.updatedAtMs) {
  * Adds the wall-clock time since the previous call, and ends a test that reached its limit.
  * Summing non-negative intervals keeps the timer running when the device clock is set back.
  *
- * @param {'problem' | 'feedback' | 'hidden'} display What was on screen during that interval.
+ * @param {'problem' | 'feedback' | 'hidden'} displayState What was on screen during that interval.
  */
-export function advanceClock(test, nowMs, display) {
+export function advanceClock(test, nowMs, displayState) {
   if (!isInProgress(test)) {
     return test;
   }
@@ -80,8 +80,8 @@ export function advanceClock(test, nowMs, display) {
   const intervalMs = Math.max(0, nowMs - test.clock.updatedAtMs);
   const clock = {
     updatedAtMs: nowMs,
-    elapsedMs: test.clock.elapsedMs + (isTimed || display !== 'hidden' ? intervalMs : 0),
-    responseTimeMs: test.clock.responseTimeMs + (display === 'problem' ? intervalMs : 0),
+    elapsedMs: test.clock.elapsedMs + (isTimed || displayState !== 'hidden' ? intervalMs : 0),
+    responseTimeMs: test.clock.responseTimeMs + (displayState === 'problem' ? intervalMs : 0),
   };
   const elapsedSeconds = Math.floor(clock.elapsedMs / 1000);
 

@@ -19,25 +19,22 @@ export function hasFixedOperand(settings) {
   return Number.isInteger(settings.fixedOperand);
 }
 
-/** Returns the message that explains why the range allows no test, or null. */
-export function getRangeError({ operation, minOperand, maxOperand }) {
+/** Returns the message that explains why the settings allow no test, or null. */
+export function getSettingsError({ operation, minOperand, maxOperand, fixedOperand }) {
   if (minOperand > maxOperand) {
     return 'Minimum must not exceed maximum';
   }
   if (operation === 'div' && maxOperand === 0) {
     return 'Division needs a maximum of at least 1';
   }
+  if (operation === 'div' && fixedOperand === 0) {
+    return "You can't divide by 0. Pick another focus number.";
+  }
   return null;
 }
 
-export function getFixedOperandError({ operation, fixedOperand }) {
-  return operation === 'div' && fixedOperand === 0
-    ? "You can't divide by 0. Pick another focus number."
-    : null;
-}
-
 export function areSettingsValid(settings) {
-  return getRangeError(settings) === null && getFixedOperandError(settings) === null;
+  return getSettingsError(settings) === null;
 }
 
 /** Falls back to addition when `settings.operation` is locked. */
@@ -58,6 +55,6 @@ export function getSettingsKey(settings) {
     settings.timerSeconds,
     settings.instantFeedback,
     settings.fixedOperand,
-    Boolean(settings.hideClock),
+    settings.timerSeconds !== null && Boolean(settings.hideClock),
   ].join();
 }

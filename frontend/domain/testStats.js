@@ -3,6 +3,7 @@ import {
   calculateCorrectPerMinute,
   calculateProblemsPerMinute,
   calculateScorePercent,
+  hasComparableRate,
   isScoredTest,
 } from './scoring';
 import { getSettingsKey } from './testSettings';
@@ -25,22 +26,22 @@ function addDay(dayKeys, date) {
   return [...new Set([...dayKeys, getDayKey(date)])].slice(-TRACKED_DAY_COUNT);
 }
 
+function addCorrectRate(bestRates, test) {
+  if (!hasComparableRate(test)) {
+    return bestRates;
+  }
+  const key = getSettingsKey(test.settings);
+  return { ...bestRates, [key]: Math.max(bestRates[key] ?? 0, calculateCorrectPerMinute(test)) };
+}
+
 function addScoredTest(stats, test) {
-  const settingsKey = getSettingsKey(test.settings);
-  const bestCorrectRate = Math.max(
-    stats.bestCorrectRateBySettings[settingsKey] ?? 0,
-    calculateCorrectPerMinute(test),
-  );
   return {
     ...stats,
     scoredTestCount: stats.scoredTestCount + 1,
     scorePercentSum: stats.scorePercentSum + calculateScorePercent(test),
     lastScore: { correctCount: test.correctCount, problemCount: test.settings.problemCount },
     bestProblemsPerMinute: Math.max(stats.bestProblemsPerMinute, calculateProblemsPerMinute(test)),
-    bestCorrectRateBySettings: {
-      ...stats.bestCorrectRateBySettings,
-      [settingsKey]: bestCorrectRate,
-    },
+    bestCorrectRateBySettings: addCorrectRate(stats.bestCorrectRateBySettings, test),
     scoredDays: addDay(stats.scoredDays, test.finishedAt),
   };
 }
@@ -59,6 +60,7 @@ export function isPersonalBest(stats, test) {
   const previousBest = stats.bestCorrectRateBySettings[getSettingsKey(test.settings)];
   return (
     isScoredTest(test) &&
+    hasComparableRate(test) &&
     previousBest !== undefined &&
     calculateCorrectPerMinute(test) > previousBest
   );

@@ -29,3 +29,20 @@ test('marks only the practice days of the current week', () => {
     'Thursday',
   ]);
 });
+
+describe('a test finished early after one fast answer', () => {
+  const buildEarlyTest = () =>
+    buildFinishedTest({
+      problems: [{ a: 1, b: 1, given: 2, responseTimeMs: 1000 }, ...Array(9).fill({ a: 1, b: 2 })],
+    });
+
+  test('is no personal best', () => {
+    expect(isPersonalBest(calculateStats([buildTest(3000)]), buildEarlyTest())).toBe(false);
+  });
+
+  test('does not block a later personal best', () => {
+    const stats = calculateStats([buildTest(3000), buildEarlyTest()]);
+
+    expect(isPersonalBest(stats, buildTest(2000))).toBe(true);
+  });
+});

@@ -1,9 +1,14 @@
-import { generateProblems } from './problemGeneration';
+import { generateProblems, listFacts } from './problemGeneration';
 
 export const VERSION_COUNT_LIMITS = { min: 1, max: 30 };
 
 // Bounds the search when the settings allow fewer distinct versions than were requested.
 const MAX_DUPLICATE_COUNT = 500;
+
+export function countPossibleVersions(settings) {
+  const factCount = listFacts(settings).length;
+  return Math.max(1, factCount * (factCount - 1) ** (settings.problemCount - 1));
+}
 
 /** Returns `versionCount` problem lists, all different as far as `settings` allow. */
 export function generateVersions({ settings, versionCount, firstVersion }, random = Math.random) {

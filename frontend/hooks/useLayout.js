@@ -10,6 +10,7 @@ export default function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     width,
+    height,
     fontScale,
     isTablet: width >= TABLET_MIN_WIDTH,
     isLandscape: width > height,

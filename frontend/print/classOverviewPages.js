@@ -44,7 +44,7 @@ const COLUMNS = [
     title: 'Per min',
     x: 314,
     anchor: 'end',
-    formatCell: (row) => row.operation && formatRate(row.problemsPerMinute),
+    formatCell: (row) => row.problemsPerMinute !== null && formatRate(row.problemsPerMinute),
   },
   { title: 'Trend', x: 330, formatCell: (row) => TREND_LABELS[row.trend] },
   {

@@ -1,4 +1,9 @@
+import { Platform } from 'react-native';
+
 import { PAGE_HEIGHT, PAGE_MARGIN, PAGE_WIDTH } from './shapes';
+
+// iOS takes its margins from the printer's option instead.
+const CSS_PAGE_MARGIN = Platform.OS === 'ios' ? 0 : PAGE_MARGIN;
 
 function escapeHtml(value) {
   return String(value).replace(/[&<>"']/g, (character) => `&#${character.codePointAt(0)};`);
@@ -27,7 +32,7 @@ export function renderHtmlDocument(pages) {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>SumTick</title>
 <style>
-  @page { margin: ${PAGE_MARGIN}pt; }
+  @page { margin: ${CSS_PAGE_MARGIN}pt; }
   body { margin: 0; font-family: Helvetica, Arial, sans-serif; }
   svg { display: block; width: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   svg + svg { page-break-before: always; }

@@ -2,10 +2,10 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 export function createNetwork() {
   return {
-    /** Calls `listener(isOnline)` with the current state and with updates, which may repeat it. */
+    /** Calls `listener` with the current state and with updates, which may repeat it. */
     subscribe(listener) {
-      // isInternetReachable is false on a LAN without internet, where the server may be.
-      const handleState = ({ isConnected }) => listener(isConnected !== false);
+      const handleState = ({ isConnected, isInternetReachable }) =>
+        listener({ isConnected, isInternetReachable });
       getNetworkStateAsync().then(handleState);
       return addNetworkStateListener(handleState);
     },

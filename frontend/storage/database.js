@@ -1,4 +1,4 @@
-import { DATA_PREFIX, JOURNAL_KEY, SCHEMA_VERSION_KEY } from './keys';
+import { DATA_PREFIX, JOURNAL_KEY, listDependentKeys, SCHEMA_VERSION_KEY } from './keys';
 import {
   createRemoveChange,
   createRemovePrefixChange,
@@ -20,7 +20,9 @@ export class UnsupportedSchemaError extends Error {}
  */
 export function createDatabase(storage, listeners = {}) {
   const writeQueue = createWriteQueue(storage, (keys) => listeners.onUnsavedKeys?.(keys));
-  const unreadableKeys = new Set();
+  // Maps the key of each unreadable record to its validator.
+  const unreadableKeys = new Map();
+  let isOpen = false;
 
   async function readValue(key, isValid) {
     const pendingChange = writeQueue.findPendingChange(key);
@@ -46,11 +48,17 @@ export function createDatabase(storage, listeners = {}) {
       return value;
     } catch {
       if (!unreadableKeys.has(key)) {
-        unreadableKeys.add(key);
+        unreadableKeys.set(key, isValid);
         listeners.onUnreadableRecord?.();
       }
       return null;
     }
+  }
+
+  /** Returns an empty array for a missing record, and null for an unreadable one. */
+  async function readList(key, isValid) {
+    const elements = await readRecord(key, isValid);
+    return unreadableKeys.has(key) ? null : (elements ?? []);
   }
 
   /** Reads a value derived from records. Null means that the caller must rebuild it from them. */
@@ -93,6 +101,10 @@ export function createDatabase(storage, listeners = {}) {
 
   /** Checks the schema version and completes the commit that a kill interrupted, if any. */
   async function open() {
+    // Once open, the journal belongs to the write queue, and replaying it would undo later commits.
+    if (isOpen) {
+      return;
+    }
     const version = await readRecord(SCHEMA_VERSION_KEY, Number.isInteger);
     if (version > SCHEMA_VERSION) {
       throw new UnsupportedSchemaError(
@@ -106,21 +118,26 @@ export function createDatabase(storage, listeners = {}) {
     if (version === null) {
       commit([createSetChange(SCHEMA_VERSION_KEY, SCHEMA_VERSION)]);
     }
+    isOpen = true;
   }
 
-  function removeUnreadableRecords() {
-    commit([...unreadableKeys].map(createRemoveChange));
+  /** Removes the records that are still unreadable on one more attempt. */
+  async function removeUnreadableRecords() {
+    await Promise.all([...unreadableKeys].map(([key, isValid]) => readRecord(key, isValid)));
+    const keys = [...unreadableKeys.keys()];
+    commit([...keys, ...keys.flatMap(listDependentKeys)].map(createRemoveChange));
     unreadableKeys.clear();
   }
 
   function removeAllRecords() {
     commit([createRemovePrefixChange(DATA_PREFIX)]);
-    removeUnreadableRecords();
+    unreadableKeys.clear();
   }
 
   return {
     open,
     readRecord,
+    readList,
     readIndex,
     isUnreadable: (key) => unreadableKeys.has(key),
     listKeySegments,

@@ -5,6 +5,7 @@ import { createSetChange } from './writeQueue';
 function createSingletonRepository(database, { key, isValid, initialValue }) {
   return {
     read: async () => (await database.readRecord(key, isValid)) ?? initialValue,
+    isUnreadable: () => database.isUnreadable(key),
     save: (value) => database.commit([createSetChange(key, value)]),
   };
 }

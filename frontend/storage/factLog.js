@@ -2,16 +2,17 @@ import { addTestToFactLog, FACT_LOG_TEST_COUNT } from '../domain/facts';
 import { getFactLogKey } from './keys';
 import { readSummaries } from './summaryPages';
 import { readTest } from './testRecord';
-import { createSetChange } from './writeQueue';
+import { createRemoveChange, createSetChange } from './writeQueue';
 
-const isFactLog = (value) => value.every(({ attempts }) => attempts.every(Array.isArray));
+const isFactLog = (value) =>
+  value.every(({ settings, attempts }) => settings !== undefined && attempts.every(Array.isArray));
 
 export function createFactLogChange(profileId, operation, factLog) {
   return createSetChange(getFactLogKey(profileId, operation), factLog);
 }
 
 async function rebuildFactLog(database, { profileId, operation, pageCount }) {
-  const { summaries } = await readSummaries(database, {
+  const { summaries, hasUnreadablePage } = await readSummaries(database, {
     profileId,
     pageCount,
     limit: FACT_LOG_TEST_COUNT,
@@ -21,7 +22,9 @@ async function rebuildFactLog(database, { profileId, operation, pageCount }) {
     summaries.toReversed().map(({ id }) => readTest(database, profileId, id)),
   );
   const factLog = tests.filter(Boolean).reduce(addTestToFactLog, []);
-  database.commit([createFactLogChange(profileId, operation, factLog)]);
+  if (!hasUnreadablePage && tests.every(Boolean)) {
+    database.commit([createFactLogChange(profileId, operation, factLog)]);
+  }
   return factLog;
 }
 
@@ -32,4 +35,11 @@ export async function readFactLog(database, query) {
     isFactLog,
   );
   return factLog ?? rebuildFactLog(database, query);
+}
+
+/** Returns the change that adds a finished test to its fact log, or leaves it to be rebuilt. */
+export async function createFactLogUpdate(database, test) {
+  const key = getFactLogKey(test.profileId, test.settings.operation);
+  const factLog = await database.readIndex(key, isFactLog);
+  return factLog ? createSetChange(key, addTestToFactLog(factLog, test)) : createRemoveChange(key);
 }

@@ -22,3 +22,9 @@ export const getFactLogKey = (profileId, operation) =>
   `${getStudentPrefix(profileId)}factLog:${operation}`;
 
 export const isTestKey = (key) => key.includes(':test:');
+
+/** Returns the keys of the indexes that must be rebuilt when the record of `key` is removed. */
+export function listDependentKeys(key) {
+  const [profileId] = key.slice(STUDENTS_PREFIX.length).split(':');
+  return key.startsWith(STUDENTS_PREFIX) ? [getHistoryIndexKey(profileId)] : [];
+}

@@ -2,18 +2,12 @@ import { OPERATIONS } from '../domain/operations';
 import { createProfile, PROFILE_COLORS } from '../domain/profile';
 import { createFactLogChange } from './factLog';
 import { createHistoryIndexChange, EMPTY_HISTORY_INDEX, readHistoryIndex } from './historyIndex';
-import {
-  getProfileKey,
-  getStudentPrefix,
-  getUnlocksKey,
-  PROFILE_INDEX_KEY,
-  STUDENTS_PREFIX,
-} from './keys';
+import { getProfileKey, getStudentPrefix, PROFILE_INDEX_KEY, STUDENTS_PREFIX } from './keys';
 import { readTest } from './testRecord';
+import { readUnlocks } from './unlocks';
 import { createRemovePrefixChange, createSetChange } from './writeQueue';
 
 const isProfile = ({ name, color }) => typeof name === 'string' && PROFILE_COLORS.includes(color);
-const isUnlockList = (value) => value.every(({ code, unlockedAt }) => code && unlockedAt);
 const isIdList = (value) => value.every((id) => typeof id === 'string');
 
 export const createProfileChange = (profile) => createSetChange(getProfileKey(profile.id), profile);
@@ -35,15 +29,17 @@ export function createStudentRepository(database) {
   async function readStudent(profileId) {
     const [profile, unlocks, historyIndex] = await Promise.all([
       database.readRecord(getProfileKey(profileId), isProfile),
-      database.readRecord(getUnlocksKey(profileId), isUnlockList),
+      readUnlocks(database, profileId),
       readHistoryIndex(database, profileId),
     ]);
-    const { activeTestId } = historyIndex;
+    const activeTests = await Promise.all(
+      historyIndex.activeTestIds.map((testId) => readTest(database, profileId, testId)),
+    );
     return {
       profile: profile ?? createFallbackProfile(profileId),
       unlocks: unlocks ?? [],
       historyIndex,
-      interruptedTest: activeTestId && (await readTest(database, profileId, activeTestId)),
+      interruptedTest: activeTests.findLast(Boolean) ?? null,
     };
   }
 

@@ -7,10 +7,8 @@ export const PAGE_SIZE = 30;
 const isPage = (value) => value.every(isTestSummary);
 
 /** Returns a page's test summaries, oldest first, or null when the page is unreadable. */
-export async function readPage(database, profileId, pageIndex) {
-  const key = getPageKey(profileId, pageIndex);
-  const summaries = await database.readRecord(key, isPage);
-  return database.isUnreadable(key) ? null : (summaries ?? []);
+export function readPage(database, profileId, pageIndex) {
+  return database.readList(getPageKey(profileId, pageIndex), isPage);
 }
 
 export function createPageChange(profileId, pageIndex, summaries) {
@@ -28,8 +26,8 @@ export async function findWritablePage(database, profileId, pageCount) {
 }
 
 /**
- * Returns the newest `limit` summaries that satisfy `filter`, newest first, and reads no more
- * pages than that takes.
+ * Returns the newest `limit` summaries that satisfy `filter`, newest first. It stops reading
+ * pages at `limit`.
  */
 export async function readSummaries(
   database,

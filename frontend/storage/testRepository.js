@@ -1,13 +1,12 @@
-import { addTestToFactLog } from '../domain/facts';
 import { summarizeTest } from '../domain/testLifecycle';
-import { calculateStats } from '../domain/testStats';
-import { createFactLogChange, readFactLog } from './factLog';
-import { createHistoryIndexChange } from './historyIndex';
-import { getFactLogKey, getTestKey, getUnlocksKey } from './keys';
+import { createFactLogUpdate, readFactLog } from './factLog';
+import { createHistoryIndexChange, recalculateStats } from './historyIndex';
+import { getFactLogKey, getTestKey } from './keys';
 import { createProfileChange } from './studentRepository';
 import { createPageChange, findWritablePage, readPage, readSummaries } from './summaryPages';
 import { createTestChange, readTest } from './testRecord';
-import { createRemoveChange, createSetChange } from './writeQueue';
+import { createUnlocksChange, readUnlocks } from './unlocks';
+import { createRemoveChange } from './writeQueue';
 
 /** Each method that writes is one atomic commit. */
 export function createTestRepository(database) {
@@ -16,24 +15,18 @@ export function createTestRepository(database) {
     return page ? [createPageChange(profileId, pageIndex, updatePage(page))] : [];
   }
 
-  async function createFactLogUpdates(test, pageCount) {
-    if (test.status !== 'finished') {
-      return [];
-    }
-    const { profileId } = test;
-    const { operation } = test.settings;
-    const factLog = await readFactLog(database, { profileId, operation, pageCount });
-    return [createFactLogChange(profileId, operation, addTestToFactLog(factLog, test))];
-  }
-
   return {
     readFactLog: (query) => readFactLog(database, query),
     readTest: (profileId, testId) => readTest(database, profileId, testId),
+    readUnlocks: (profileId) => readUnlocks(database, profileId),
     readSummaries: (query) => readSummaries(database, query),
 
     /** Returns the updated history index. */
     addActiveTest(test, { profile, historyIndex }) {
-      const updatedIndex = { ...historyIndex, activeTestId: test.id };
+      const updatedIndex = {
+        ...historyIndex,
+        activeTestIds: [...historyIndex.activeTestIds, test.id],
+      };
       database.commit([
         createTestChange(test),
         createProfileChange(profile),
@@ -47,16 +40,25 @@ export function createTestRepository(database) {
     },
 
     /** Moves an ended test into the history. Returns the updated history index. */
-    async archiveTest(test, { pageCount, stats, unlocks }) {
+    async archiveTest(test, { historyIndex, stats, unlocks }) {
       const { profileId } = test;
-      const { pageIndex, summaries } = await findWritablePage(database, profileId, pageCount);
+      const { pageIndex, summaries } = await findWritablePage(
+        database,
+        profileId,
+        historyIndex.pageCount,
+      );
       const archivedTest = { ...test, pageIndex };
-      const updatedIndex = { activeTestId: null, pageCount: pageIndex + 1, stats };
+      const updatedIndex = {
+        ...historyIndex,
+        activeTestIds: historyIndex.activeTestIds.filter((id) => id !== test.id),
+        pageCount: pageIndex + 1,
+        stats,
+      };
       database.commit([
         createTestChange(archivedTest),
         createPageChange(profileId, pageIndex, [...summaries, summarizeTest(archivedTest)]),
-        createSetChange(getUnlocksKey(profileId), unlocks),
-        ...(await createFactLogUpdates(test, pageCount)),
+        createUnlocksChange(profileId, unlocks),
+        ...(test.status === 'finished' ? [await createFactLogUpdate(database, test)] : []),
         createHistoryIndexChange(profileId, updatedIndex),
       ]);
       return updatedIndex;
@@ -69,7 +71,7 @@ export function createTestRepository(database) {
       database.commit([
         createTestChange(test),
         ...pageUpdates,
-        createSetChange(getUnlocksKey(test.profileId), unlocks),
+        createUnlocksChange(test.profileId, unlocks),
       ]);
     },
 
@@ -78,8 +80,10 @@ export function createTestRepository(database) {
       const { id, profileId } = deletedSummary;
       const { pageCount } = historyIndex;
       const filter = (summary) => summary.id !== id;
-      const { summaries } = await readSummaries(database, { profileId, pageCount, filter });
-      const updatedIndex = { ...historyIndex, stats: calculateStats(summaries.toReversed()) };
+      const updatedIndex = {
+        ...historyIndex,
+        ...(await recalculateStats(database, { profileId, pageCount, filter })),
+      };
       database.commit([
         createRemoveChange(getTestKey(profileId, id)),
         // The next read rebuilds the fact log without this test.

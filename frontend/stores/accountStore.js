@@ -11,6 +11,9 @@ export function createAccountStore({ api, tokenStore, appSettingsStore }) {
   // A keychain failure must not stop the app: without a matching adultUserId no token is used.
   const deleteStoredSession = () => tokenStore.deleteSession().catch(() => {});
 
+  // Signing out must work offline. A token that is erased but not revoked expires unused.
+  const revokeSession = (session) => session && api.logOut(session.token).catch(() => {});
+
   return createStore((set, get) => {
     function setPendingSignIn(pendingSignIn) {
       updateAppSettings({ pendingSignIn });
@@ -20,7 +23,8 @@ export function createAccountStore({ api, tokenStore, appSettingsStore }) {
     async function startSession({ token, adultUserId }, email) {
       const session = { token, adultUserId, email };
       await tokenStore.saveSession(session);
-      updateAppSettings({ adultUserId, pendingSignIn: null });
+      revokeSession(get().session);
+      updateAppSettings({ adultUserId, lastEmail: email, pendingSignIn: null });
       set({
         session,
         lastEmail: email,
@@ -31,8 +35,9 @@ export function createAccountStore({ api, tokenStore, appSettingsStore }) {
     }
 
     function endSession({ isSessionExpired }) {
-      updateAppSettings({ adultUserId: null });
-      set({ session: null, isSessionExpired, linkResult: null });
+      const lastEmail = isSessionExpired ? get().lastEmail : '';
+      updateAppSettings({ adultUserId: null, lastEmail });
+      set({ session: null, lastEmail, isSessionExpired, linkResult: null });
       return deleteStoredSession();
     }
 
@@ -40,6 +45,7 @@ export function createAccountStore({ api, tokenStore, appSettingsStore }) {
       /** `{ token, adultUserId, email }`, or null when signed out. */
       session: null,
       isSessionExpired: false,
+      /** The address of the current or expired session. */
       lastEmail: '',
       /** `{ email, requestedAtMs }` of the magic link that the app is waiting for. */
       pendingSignIn: null,
@@ -47,18 +53,19 @@ export function createAccountStore({ api, tokenStore, appSettingsStore }) {
       linkResult: null,
 
       async load() {
-        const { adultUserId, pendingSignIn } = appSettingsStore.getState().appSettings;
+        const { appSettings, isUnreadable } = appSettingsStore.getState();
+        const { adultUserId, lastEmail = '', pendingSignIn } = appSettings;
         const storedSession = await tokenStore.readSession().catch(() => null);
         const session = storedSession?.adultUserId === adultUserId ? storedSession : null;
         // The iOS keychain outlives a reinstall.
-        if (storedSession && !session) {
+        if (storedSession && !session && !isUnreadable()) {
           await deleteStoredSession();
         }
         const isPending =
           pendingSignIn && Date.now() - pendingSignIn.requestedAtMs < PENDING_SIGN_IN_TTL_MS;
         set({
           session,
-          lastEmail: session?.email ?? '',
+          lastEmail: session?.email ?? lastEmail,
           pendingSignIn: isPending ? pendingSignIn : null,
         });
       },
@@ -115,11 +122,7 @@ export function createAccountStore({ api, tokenStore, appSettingsStore }) {
         get().sendAuthorized((token) => api.setPassword(token, { password })),
 
       async signOut() {
-        const { session } = get();
-        if (session) {
-          // Signing out must work offline. A token that is erased but not revoked expires unused.
-          api.logOut(session.token).catch(() => {});
-        }
+        revokeSession(get().session);
         await endSession({ isSessionExpired: false });
       },
 

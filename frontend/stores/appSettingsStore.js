@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 export function createAppSettingsStore(repository) {
   return createStore((set, get) => ({
     appSettings: null,
+    isUnreadable: repository.isUnreadable,
 
     async load() {
       set({ appSettings: await repository.read() });

@@ -5,7 +5,7 @@ import { createOutboxSender } from './outboxSender';
 
 /** Starts the work that no screen triggers. Returns a function that stops it. */
 export function startBackgroundSync({ services, database, stores }) {
-  const { accountStore, entitlementStore, networkStore, outboxStore } = stores;
+  const { accountStore, entitlementStore, networkStore, outboxStore, storageStatusStore } = stores;
   const sender = createOutboxSender({ services, database, stores });
   const tracker = createDeliveryTracker({ services, stores });
 
@@ -22,19 +22,20 @@ export function startBackgroundSync({ services, database, stores }) {
     }
   }
 
-  function handleNetworkState(isOnline) {
-    const hasReconnected = isOnline && !networkStore.getState().isOnline;
-    networkStore.setState({ isOnline });
-    if (hasReconnected) {
-      sender.skipRetryDelays();
+  function handleNetworkState(state) {
+    const previousState = networkStore.getState();
+    networkStore.setState(state);
+    // Android reports a connection first, and a validated route to the internet later.
+    if (Object.keys(state).some((flag) => state[flag] && previousState[flag] === false)) {
+      sender.handleReconnect();
       tracker.fetchStatuses();
     }
+    syncOutbox();
   }
 
-  const storeUnsubscribers = [
-    outboxStore.subscribe(syncOutbox),
-    accountStore.subscribe(syncOutbox),
-  ];
+  const storeUnsubscribers = [accountStore, outboxStore, storageStatusStore].map((store) =>
+    store.subscribe(syncOutbox),
+  );
   const subscriptions = [
     AppState.addEventListener('change', handleAppState),
     services.network.subscribe(handleNetworkState),
@@ -47,7 +48,7 @@ export function startBackgroundSync({ services, database, stores }) {
   return function stopBackgroundSync() {
     storeUnsubscribers.forEach((unsubscribe) => unsubscribe());
     subscriptions.forEach((subscription) => subscription.remove());
-    sender.stop();
-    tracker.stop();
+    sender.clearRetryTimer();
+    tracker.closeConnection();
   };
 }

@@ -31,7 +31,6 @@ export function createStores(services) {
   });
 
   const appSettingsStore = createAppSettingsStore(createAppSettingsRepository(database));
-  const recipientStore = createRecipientStore(createRecipientRepository(database));
   const entitlementStore = createEntitlementStore({
     repository: createEntitlementRepository(database),
     billing: services.billing,
@@ -61,7 +60,10 @@ export function createStores(services) {
     networkStore: createNetworkStore(),
     outboxStore,
     printStore: createPrintStore(services.printer),
-    recipientStore,
+    recipientStore: createRecipientStore({
+      repository: createRecipientRepository(database),
+      studentStore,
+    }),
     storageStatusStore,
     studentStore,
     testRunStore: createTestRunStore({ audio: services.audio, appSettingsStore, historyStore }),

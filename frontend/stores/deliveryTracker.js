@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 60_000;
 
 /** Follows accepted messages to their delivery result, over a socket that is open only till then. */
 export function createDeliveryTracker({ services: { api, statusSocket }, stores }) {
-  const { accountStore, outboxStore } = stores;
+  const { accountStore, outboxStore, studentStore } = stores;
   let connection = null;
 
   const listPendingMessages = () =>
@@ -14,6 +14,9 @@ export function createDeliveryTracker({ services: { api, statusSocket }, stores 
 
   function handleStatus(status) {
     outboxStore.getState().updateMessages((message) => applyDeliveryStatus(message, status));
+    status.failedRecipients.forEach((address) =>
+      studentStore.getState().replaceLastRecipient(address, null),
+    );
   }
 
   async function fetchStatus({ emailId }) {
@@ -24,7 +27,7 @@ export function createDeliveryTracker({ services: { api, statusSocket }, stores 
     } catch (error) {
       // The server keeps a status for 30 days. Any other failure is retried by the next poll.
       if (error.code === 'not_found') {
-        handleStatus({ emailId, status: 'delivered' });
+        handleStatus({ emailId, status: 'unknown', failedRecipients: [] });
       }
     }
   }
@@ -33,7 +36,7 @@ export function createDeliveryTracker({ services: { api, statusSocket }, stores 
     listPendingMessages().forEach(fetchStatus);
   }
 
-  function stop() {
+  function closeConnection() {
     connection?.disconnect();
     clearInterval(connection?.pollInterval);
     connection = null;
@@ -45,7 +48,7 @@ export function createDeliveryTracker({ services: { api, statusSocket }, stores 
     if (token === connection?.token) {
       return;
     }
-    stop();
+    closeConnection();
     if (token) {
       connection = {
         token,
@@ -59,5 +62,5 @@ export function createDeliveryTracker({ services: { api, statusSocket }, stores 
     }
   }
 
-  return { updateConnection, fetchStatuses, stop };
+  return { updateConnection, fetchStatuses, closeConnection };
 }

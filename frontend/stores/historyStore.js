@@ -29,28 +29,45 @@ export function createHistoryStore({ repository, outboxStore, studentStore }) {
       set(({ revision }) => ({ revision: revision + 1 }));
     }
 
-    async function archiveTest(test) {
-      const student = getStudent(test.profileId);
-      const stats = addTestToStats(student.historyIndex.stats, test);
-      const newUnlocks = findNewUnlocks({
-        test,
-        stats,
-        unlocks: student.unlocks,
-        unlockedAt: test.finishedAt,
-      });
-      const unlocks = [...student.unlocks, ...newUnlocks];
-      const { pageCount } = student.historyIndex;
-      const historyIndex = await repository.archiveTest(test, { pageCount, stats, unlocks });
-      publishChange(test.profileId, { historyIndex, unlocks, interruptedTest: null });
-      return { newUnlocks, isPersonalBest: isPersonalBest(student.historyIndex.stats, test) };
+    /** Returns all `unlocks` and the `newUnlocks` among them: none while the record is unreadable. */
+    async function evaluateAchievements(test, { stats, unlockedAt }) {
+      const storedUnlocks = await repository.readUnlocks(test.profileId);
+      if (!storedUnlocks) {
+        return { unlocks: getStudent(test.profileId).unlocks, newUnlocks: [] };
+      }
+      const newUnlocks = findNewUnlocks({ test, stats, unlocks: storedUnlocks, unlockedAt });
+      return { unlocks: [...storedUnlocks, ...newUnlocks], newUnlocks };
     }
 
-    async function archiveEndedTests() {
-      const endedTests = Object.values(studentStore.getState().students)
-        .filter((student) => student.interruptedTest)
-        .map((student) => advanceClock(student.interruptedTest, Date.now(), 'hidden'))
-        .filter((test) => !isInProgress(test));
-      await Promise.all(endedTests.map(archiveTest));
+    async function archiveTest(test) {
+      // Before any await, so that the test can no longer be resumed.
+      setStudentFields(test.profileId, { interruptedTest: null });
+      const { historyIndex } = getStudent(test.profileId);
+      const stats = addTestToStats(historyIndex.stats, test);
+      const { unlocks, newUnlocks } = await evaluateAchievements(test, {
+        stats,
+        unlockedAt: test.finishedAt,
+      });
+      const updatedIndex = await repository.archiveTest(test, { historyIndex, stats, unlocks });
+      publishChange(test.profileId, { historyIndex: updatedIndex, unlocks });
+      return { newUnlocks, isPersonalBest: isPersonalBest(historyIndex.stats, test) };
+    }
+
+    async function advanceInterruptedTest(interruptedTest) {
+      const test = advanceClock(interruptedTest, Date.now(), 'hidden');
+      if (!isInProgress(test)) {
+        await archiveTest(test);
+      } else if (test.elapsedSeconds > interruptedTest.elapsedSeconds) {
+        repository.saveActiveTest(test);
+        setStudentFields(test.profileId, { interruptedTest: test });
+      }
+    }
+
+    function advanceInterruptedTests() {
+      const tests = Object.values(studentStore.getState().students).map(
+        (student) => student.interruptedTest,
+      );
+      return Promise.all(tests.filter(Boolean).map(advanceInterruptedTest));
     }
 
     async function abandonInterruptedTest(profileId) {
@@ -67,14 +84,10 @@ export function createHistoryStore({ repository, outboxStore, studentStore }) {
         return { newUnlocks: [] };
       }
       const test = correctProblem(storedTest, { problemIndex, answer });
-      const student = getStudent(profileId);
-      const newUnlocks = findNewUnlocks({
-        test,
-        stats: student.historyIndex.stats,
-        unlocks: student.unlocks,
+      const { unlocks, newUnlocks } = await evaluateAchievements(test, {
+        stats: getStudent(profileId).historyIndex.stats,
         unlockedAt: new Date().toISOString(),
       });
-      const unlocks = [...student.unlocks, ...newUnlocks];
       await repository.updateArchivedTest(test, { unlocks });
       publishChange(profileId, { unlocks });
       return { newUnlocks };
@@ -127,8 +140,8 @@ export function createHistoryStore({ repository, outboxStore, studentStore }) {
       markTestResumed: (test) => setStudentFields(test.profileId, { interruptedTest: null }),
       abandonInterruptedTest: (profileId) => runExclusive(() => abandonInterruptedTest(profileId)),
       archiveTest: (test) => runExclusive(() => archiveTest(test)),
-      /** Archives the interrupted tests that have ended, by timeout or before a kill. */
-      archiveEndedTests: () => runExclusive(archiveEndedTests),
+      /** Brings the clocks of interrupted tests up to date, and archives those that ended. */
+      advanceInterruptedTests: () => runExclusive(advanceInterruptedTests),
       submitCorrection: (correction) => runExclusive(() => submitCorrection(correction)),
       deleteTest: (summary) => runExclusive(() => deleteTest(summary)),
     };

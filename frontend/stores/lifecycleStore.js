@@ -17,12 +17,13 @@ export function createLifecycleStore({ services, database, stores }) {
     async function loadStores() {
       set({ status: 'loading' });
       stores.storageStatusStore.getState().dismissUnreadableRecord();
+      stores.adultGateStore.getState().revokeAccess();
       try {
         await database.open();
         stores.testRunStore.getState().closeTest();
         await Promise.all(persistedStores.map((store) => store.getState().load()));
         await stores.accountStore.getState().load();
-        await stores.historyStore.getState().archiveEndedTests();
+        await stores.historyStore.getState().advanceInterruptedTests();
         set({ status: 'ready', loadCount: get().loadCount + 1 });
       } catch (error) {
         set({ status: error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : 'error' });
@@ -40,7 +41,7 @@ export function createLifecycleStore({ services, database, stores }) {
       retrySave: database.flush,
 
       async removeUnreadableRecords() {
-        database.removeUnreadableRecords();
+        await database.removeUnreadableRecords();
         await database.flush();
         await loadStores();
       },

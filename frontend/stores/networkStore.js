@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-/** The device's report is only a hint: it never prevents a request. */
+/** The device's report, null until it arrives. It is only a hint and never prevents a request. */
 export function createNetworkStore() {
-  return createStore(() => ({ isOnline: true }));
+  return createStore(() => ({ isConnected: null, isInternetReachable: null }));
 }

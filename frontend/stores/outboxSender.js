@@ -7,20 +7,37 @@ export function createOutboxSender({ services, database, stores }) {
   const { updateMessage, updateMessages } = stores.outboxStore.getState();
   const { sendAuthorized } = stores.accountStore.getState();
   let isSending = false;
+  let wasOffline = false;
   let retryTimer = null;
+
+  const getIsOnline = () => stores.networkStore.getState().isConnected;
+  const hasUnsavedChanges = () => stores.storageStatusStore.getState().unsavedKind !== null;
+
+  async function attemptMessage(message) {
+    const isRemoved = () =>
+      !stores.outboxStore.getState().messages.some(({ id }) => id === message.id);
+    wasOffline = getIsOnline() === false;
+    try {
+      const { emailId } = await sendAuthorized((token) =>
+        submitMessage(services, { token, message, isRemoved }),
+      );
+      updateMessage(message.id, (current) => markAccepted(current, emailId));
+    } catch (error) {
+      updateMessage(message.id, (current) =>
+        markAttemptFailed(current, error, { nowMs: Date.now(), wasOffline }),
+      );
+    }
+  }
 
   async function sendMessage(message) {
     isSending = true;
     updateMessage(message.id, (current) => ({ ...current, status: 'sending' }));
-    try {
-      const { emailId } = await sendAuthorized(async (token) => {
-        // The idempotency key must be stored before the server can see it.
-        await database.flush();
-        return submitMessage(services, token, message);
-      });
-      updateMessage(message.id, (current) => markAccepted(current, emailId));
-    } catch (error) {
-      updateMessage(message.id, (current) => markAttemptFailed(current, error, Date.now()));
+    // The idempotency key must be stored before the server can see it.
+    await database.flush();
+    if (hasUnsavedChanges() || !listOwnMessages(stores).some(({ id }) => id === message.id)) {
+      updateMessage(message.id, (current) => ({ ...current, status: 'queued' }));
+    } else {
+      await attemptMessage(message);
     }
     isSending = false;
     sendDueMessages();
@@ -29,10 +46,12 @@ export function createOutboxSender({ services, database, stores }) {
   function sendDueMessages() {
     clearTimeout(retryTimer);
     const queuedMessages = listOwnMessages(stores).filter((message) => message.status === 'queued');
-    if (isSending || queuedMessages.length === 0) {
+    if (isSending || hasUnsavedChanges() || queuedMessages.length === 0) {
       return;
     }
-    const delaysMs = queuedMessages.map((message) => getRetryDelayMs(message, Date.now()));
+    const delaysMs = queuedMessages.map((message) =>
+      getRetryDelayMs(message, { nowMs: Date.now(), isOnline: getIsOnline() }),
+    );
     if (delaysMs.includes(0)) {
       sendMessage(queuedMessages[delaysMs.indexOf(0)]);
     } else {
@@ -43,12 +62,14 @@ export function createOutboxSender({ services, database, stores }) {
   return {
     sendDueMessages,
 
-    skipRetryDelays() {
+    /** Makes every queued message due, and the one being sent too if its attempt fails. */
+    handleReconnect() {
+      wasOffline = true;
       updateMessages((message) =>
         message.status === 'queued' ? { ...message, lastAttemptAtMs: null } : message,
       );
     },
 
-    stop: () => clearTimeout(retryTimer),
+    clearRetryTimer: () => clearTimeout(retryTimer),
   };
 }

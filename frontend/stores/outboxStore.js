@@ -50,8 +50,8 @@ export function createOutboxStore(repository) {
         get().updateMessages((message) => (message.id === id ? transform(message) : message));
       },
 
-      retryMessage: (id) =>
-        get().updateMessage(id, (message) => requeueMessage(message, randomUUID)),
+      retryMessage: (id, fields) =>
+        get().updateMessage(id, (message) => requeueMessage({ ...message, ...fields }, randomUUID)),
 
       /** Removes the messages, and the draft, for which `predicate` is true. */
       removeMessages(predicate) {

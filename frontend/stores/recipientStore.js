@@ -1,8 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
-export function createRecipientStore(repository) {
+export function createRecipientStore({ repository, studentStore }) {
+  const { replaceLastRecipient } = studentStore.getState();
+
   return createStore((set, get) => {
+    const getAddress = (id) => get().recipients.find((recipient) => recipient.id === id).email;
+
     function saveRecipients(recipients) {
       repository.save(recipients);
       set({ recipients });
@@ -20,6 +24,7 @@ export function createRecipientStore(repository) {
       },
 
       updateRecipient({ id, email, label }) {
+        replaceLastRecipient(getAddress(id), email);
         saveRecipients(
           get().recipients.map((recipient) =>
             recipient.id === id ? { id, email, label } : recipient,
@@ -28,6 +33,7 @@ export function createRecipientStore(repository) {
       },
 
       removeRecipient(id) {
+        replaceLastRecipient(getAddress(id), null);
         saveRecipients(get().recipients.filter((recipient) => recipient.id !== id));
       },
     };

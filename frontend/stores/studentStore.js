@@ -42,6 +42,20 @@ export function createStudentStore({ repository, outboxStore }) {
         get().updateProfiles(profileIds, createDefaultSettingsFields(settings, randomUUID()));
       },
 
+      /** Replaces an address that Email Results would preselect; null removes it. */
+      replaceLastRecipient(oldAddress, newAddress) {
+        for (const { profile } of Object.values(get().students)) {
+          if (profile.lastRecipients.includes(oldAddress)) {
+            const addresses = profile.lastRecipients.map((address) =>
+              address === oldAddress ? newAddress : address,
+            );
+            get().updateProfiles([profile.id], {
+              lastRecipients: [...new Set(addresses.filter(Boolean))],
+            });
+          }
+        }
+      },
+
       deleteProfile(profileId) {
         const { [profileId]: deletedStudent, ...students } = get().students;
         // First, so that a kill between the two commits leaves no message without its student.

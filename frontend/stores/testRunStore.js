@@ -11,7 +11,7 @@ import {
   isInProgress,
 } from '../domain/testLifecycle';
 
-export const FEEDBACK_DURATION_MS = 600;
+const FEEDBACK_DURATION_MS = 600;
 const DOUBLE_TAP_WINDOW_MS = 300;
 
 /** The test that Test Run shows: its input, feedback and timer. */
@@ -21,14 +21,14 @@ export function createTestRunStore({ audio, appSettingsStore, historyStore }) {
   let feedbackTimer = null;
 
   return createStore((set, get) => {
-    function getDisplay() {
+    function getDisplayState() {
       if (!get().isVisible) {
         return 'hidden';
       }
       return get().feedback ? 'feedback' : 'problem';
     }
 
-    const getCurrentTest = () => advanceClock(get().test, Date.now(), getDisplay());
+    const getCurrentTest = () => advanceClock(get().test, Date.now(), getDisplayState());
     const isAcceptingInput = () => isInProgress(get().test) && get().feedback === null;
 
     async function saveTest(test) {

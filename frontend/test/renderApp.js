@@ -48,9 +48,10 @@ export async function renderApp({
 /** Kills the app, so that only completed writes survive, and launches it `awayMs` later. */
 export function relaunchApp(services, { awayMs = 0 } = {}) {
   const storage = createFakeStorage(services.storage.entries);
+  const launchTimeMs = Date.now() + awayMs;
   screen.unmount();
   jest.clearAllTimers();
-  jest.setSystemTime(Date.now() + awayMs);
+  jest.setSystemTime(launchTimeMs);
   return renderApp({ ...services, storage });
 }
 

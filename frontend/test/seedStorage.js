@@ -55,7 +55,7 @@ function createHistoryChanges(profileId, student) {
     ),
     createSetChange(getUnlocksKey(profileId), unlocks),
     createHistoryIndexChange(profileId, {
-      activeTestId: activeTest?.id ?? null,
+      activeTestIds: activeTest ? [activeTest.id] : [],
       pageCount: pages.length,
       stats,
     }),

@@ -33,7 +33,7 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
-export async function performAccessibilityAction(element, actionName) {
+async function performAccessibilityAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
 }
@@ -52,7 +52,7 @@ export function readProblem() {
   return { a, b, spokenSymbol, answer: SOLVERS[spokenSymbol](a, b) };
 }
 
-export async function passAdultGate() {
+async function passAdultGate() {
   await performAccessibilityAction(getButton('Grown-up lock'), 'activate');
   await pressKeys(...String(readProblem().answer), 'Check');
 }

@@ -15,7 +15,7 @@ const REFUSAL_CODES = {
   503: 'service_unavailable',
 };
 
-const waitFor = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDuration = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 function parseRequest({ method, url, data, headers }) {
   return {
@@ -67,11 +67,11 @@ export function createFakeApi(initialMode = 'normal') {
       requestMode in REFUSAL_CODES ? createRefusal(requestMode, request) : handleRequest(request);
     exchanges.push({ request, response });
     if (requestMode === 'timeout') {
-      await waitFor(config.timeout);
+      await waitForDuration(config.timeout);
       throw new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED);
     }
     if (requestMode === 'slow') {
-      await waitFor(SLOW_RESPONSE_MS);
+      await waitForDuration(SLOW_RESPONSE_MS);
     }
     if (response.status >= 400) {
       throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, null, response);
@@ -90,10 +90,15 @@ export function createFakeApi(initialMode = 'normal') {
     },
   };
 
+  const getNetworkState = () => ({
+    isConnected: mode !== 'offline',
+    isInternetReachable: mode !== 'offline',
+  });
+
   const network = {
     subscribe(listener) {
       networkListeners.add(listener);
-      listener(mode !== 'offline');
+      listener(getNetworkState());
       return { remove: () => networkListeners.delete(listener) };
     },
   };
@@ -113,7 +118,7 @@ export function createFakeApi(initialMode = 'normal') {
 
     setMode(newMode) {
       mode = newMode;
-      networkListeners.forEach((listener) => listener(mode !== 'offline'));
+      networkListeners.forEach((listener) => listener(getNetworkState()));
     },
   };
 }

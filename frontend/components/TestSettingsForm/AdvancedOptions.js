@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { OPERATIONS } from '../../domain/operations';
-import { getFixedOperandError, hasFixedOperand, OPERAND_LIMITS } from '../../domain/testSettings';
-import FieldError from '../FieldError';
+import { hasFixedOperand, OPERAND_LIMITS } from '../../domain/testSettings';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Section from '../Section';
@@ -16,8 +15,7 @@ export default function AdvancedOptions({ settings, hasClock, onUpdate }) {
   const isOperandFixed = hasFixedOperand(settings);
   const isClockHidden = Boolean(settings.hideClock);
   const [isToggledOpen, setIsToggledOpen] = useState(null);
-  const error = getFixedOperandError(settings);
-  const isExpanded = error !== null || (isToggledOpen ?? (isOperandFixed || isClockHidden));
+  const isExpanded = isToggledOpen ?? (isOperandFixed || isClockHidden);
 
   function updateOption(fields) {
     setIsToggledOpen(true);
@@ -55,7 +53,6 @@ export default function AdvancedOptions({ settings, hasClock, onUpdate }) {
           />
         </ListRow>
       )}
-      {error && <FieldError message={error} />}
       {isExpanded && hasClock && (
         <SwitchRow
           icon="eye-off"

@@ -21,10 +21,15 @@ export default function OperationPicker({ value, onChange }) {
   const navigation = useNavigation();
   const fullVersion = useEntitlementStore((state) => state.fullVersion);
   const { width, fontScale } = useLayout();
-  const columnCount = width / fontScale >= SINGLE_ROW_MIN_WIDTH ? 4 : 2;
+  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
 
   return (
-    <Grid role="radiogroup" aria-label="Operation" columnCount={columnCount} gap={SPACING.sm}>
+    <Grid
+      role="radiogroup"
+      aria-label="Operation"
+      columnCount={isSingleRow ? 4 : 2}
+      gap={SPACING.sm}
+    >
       {Object.entries(OPERATIONS).map(([operation, { title, symbol }]) => {
         const isLocked = isOperationLocked(operation, fullVersion);
         const isSelected = operation === value;
@@ -36,9 +41,13 @@ export default function OperationPicker({ value, onChange }) {
             label={isLocked ? `${title}, locked` : title}
             aria-checked={isSelected}
             onPress={() => (isLocked ? navigation.navigate('Unlock') : onChange(operation))}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[
+              styles.option,
+              !isSingleRow && styles.flatOption,
+              isSelected && styles.selectedOption,
+            ]}
           >
-            <Numeral fontSize={42} color={color}>
+            <Numeral fontSize={isSingleRow ? 42 : 28} color={color}>
               {symbol}
             </Numeral>
             <AppText variant="footnote" color={color} isCompact style={styles.title}>
@@ -65,6 +74,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  flatOption: { paddingTop: 0, paddingBottom: SPACING.xs },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.primary },
   title: { fontSize: 12, letterSpacing: -0.2 },
   lock: { position: 'absolute', top: 6, right: 6 },

@@ -1,12 +1,10 @@
 import { formatCount } from '../../domain/formatting';
 import {
-  getRangeError,
   INITIAL_TEST_SETTINGS,
   OPERAND_LIMITS,
   PROBLEM_COUNT_LIMITS,
   TIMER_MINUTES_LIMITS,
 } from '../../domain/testSettings';
-import FieldError from '../FieldError';
 import ListRow from '../ListRow';
 import Section from '../Section';
 import SliderCard from '../SliderCard';
@@ -22,7 +20,6 @@ function formatSecondsPerProblem({ timerSeconds, problemCount }) {
 
 /** Edits TestSettings. It renders sibling cards, for a Screen to space. */
 export default function TestSettingsForm({ settings, isForPaper = false, onChange }) {
-  const rangeError = getRangeError(settings);
   const isTimed = settings.timerSeconds !== null;
   const updateSettings = (fields) => onChange({ ...settings, ...fields });
 
@@ -55,7 +52,6 @@ export default function TestSettingsForm({ settings, isForPaper = false, onChang
             onChange={(maxOperand) => updateSettings({ maxOperand })}
           />
         </ListRow>
-        {rangeError && <FieldError message={rangeError} />}
       </Section>
       <Section>
         <SwitchRow

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { LIGHT_COLORS } from '../../theme/colors';
 import { buildProblems } from '../builders';
+import { advanceTime } from '../renderApp';
 import { renderRunningTest, renderWithStudent } from '../scenarios';
 import { listKeys } from '../storageInspection';
 import {
@@ -30,6 +31,7 @@ describe("check 7: after a profile's first finished test", () => {
   beforeEach(async () => {
     await renderRunningTest({ settings: { problemCount: 5 } });
     await answerCorrectly(5, { responseTimeMs: 3000 });
+    await advanceTime(1000);
   });
 
   test('Results shows the first-test achievement', () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DELIVERY_DELAY_MS } from '../../../dev/stand-ins/api';
 import { createRange } from '../../domain/range';
-import { relaunchApp, renderApp, setApiMode } from '../renderApp';
+import { advanceTime, relaunchApp, renderApp, setApiMode } from '../renderApp';
 import { renderEmailResults, renderSentEmail } from '../scenarios';
 import {
   getButton,
@@ -177,4 +178,30 @@ describe('with "Attach printable page"', () => {
 
     expect(screen.getByText(/^Couldn't make the printable page/)).toBeOnTheScreen();
   });
+});
+
+test("sends to a preselected recipient's edited address", async () => {
+  const { fakeApi } = await relaunchApp(await renderSentEmail({ recipients: [TEACHER] }));
+  await openSettings();
+  await pressButton(/^Saved recipients/);
+  await pressButton(/^Teacher/);
+  await typeText('Email address', 'new@example.com');
+  for (const name of ['Save', 'Back', 'Back', /^History/, /^5\/5/]) {
+    await pressButton(name);
+  }
+  await pressGatedButton('Email');
+
+  await pressButton('Send');
+
+  expect(fakeApi.listAcceptedEmails()[1].to).toEqual(['new@example.com']);
+});
+
+test('does not preselect an address that was refused', async () => {
+  await renderSentEmail({ to: 'refused@example.com' });
+  await advanceTime(DELIVERY_DELAY_MS);
+  await pressButton('Done');
+
+  await pressGatedButton('Email');
+
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
 });

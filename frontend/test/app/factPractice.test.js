@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../renderApp';
 import { renderRunningTest, renderWithStudent } from '../scenarios';
 import {
   answerCorrectly,
@@ -61,8 +62,8 @@ describe('the fact map', () => {
     await renderWithStudent({ tests: [{ problems: [...PROBLEMS, { a: 20, b: 20, given: 4 }] }] });
     await openHomeLink('Progress');
 
-    await pressControl('radio', 'Down 12 to 20');
-    await pressControl('radio', 'Across 12 to 20');
+    await pressControl('radio', 'Down 11 to 20');
+    await pressControl('radio', 'Across 11 to 20');
 
     expect(screen.getByLabelText('20 plus 20, Tricky')).toBeOnTheScreen();
   });
@@ -94,6 +95,7 @@ describe('a perfect targeted practice', () => {
     await openHome();
     await pressButton('Practice tricky facts, 7 + 8');
     await answerCorrectly(20);
+    await advanceTime(1000);
     await pressButton('Done');
   });
 

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { buildProblems } from '../builders';
 import { advanceTime } from '../renderApp';
-import { renderRunningTest } from '../scenarios';
-import { answerCorrectly } from '../userActions';
+import { renderRunningTest, renderWithStudent } from '../scenarios';
+import { answerCorrectly, openLatestTest, pressButton, pressKeys } from '../userActions';
 
 const listElements = () => screen.UNSAFE_root.findAll(() => true);
 
@@ -54,3 +55,13 @@ test.each([5, 5000])(
     expect(storage.beforeWrite.mock.lastCall[1].length).toBeLessThan(2500);
   },
 );
+
+test('a digit in a correction renders only the answer box', async () => {
+  await renderWithStudent({ tests: [{ problems: buildProblems({ count: 5, wrongCount: 1 }) }] });
+  await openLatestTest();
+  await pressButton(/, wrong$/);
+
+  const componentNames = await listRenderedComponents(() => pressKeys('7'));
+
+  expect(componentNames).toEqual(['QuestionAnswerBox']);
+});

@@ -85,3 +85,11 @@ describe('after Start over', () => {
     expect(getButton('Achievements, 0 of 8 unlocked')).toBeOnTheScreen();
   });
 });
+
+test('gives no time back when the clock is set back while Resume is offered', async () => {
+  const services = await relaunchApp(await renderRunningTest(), { awayMs: 100_000 });
+
+  await relaunchApp(services, { awayMs: -90_000 });
+
+  expect(screen.getByText('Problem 1 of 20 · 0:20 left')).toBeOnTheScreen();
+});

@@ -116,3 +116,12 @@ test('starts a second test after Done', async () => {
 
   expect(screen.getByLabelText('Problem 1 of 20')).toBeOnTheScreen();
 });
+
+test('ignores a tap on Done right after a timeout', async () => {
+  await renderRunningTest();
+  await advanceTime(120_000);
+
+  await pressButton('Done');
+
+  expect(screen.getByText('Timed out')).toBeOnTheScreen();
+});

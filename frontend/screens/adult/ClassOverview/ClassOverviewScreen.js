@@ -10,7 +10,6 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {
   createOverviewRow,
-  RECENT_TEST_COUNT,
   sortOverviewRows,
   TREND_TEST_COUNT,
 } from '../../../domain/classOverview';
@@ -63,7 +62,7 @@ export default function ClassOverviewScreen() {
         onChange={setSortKey}
       />
       <AppText variant="footnote" tone="neutral">
-        {description} Figures cover the last {RECENT_TEST_COUNT} tests.
+        {description} Based on recent tests of the operation shown.
       </AppText>
     </View>
   );

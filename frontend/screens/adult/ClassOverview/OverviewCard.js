@@ -35,7 +35,9 @@ export default memo(function OverviewCard({ row }) {
       {operation && (
         <Row gap={6} isWrapping>
           <Chip tone="primary" label={`${scorePercent}% right`} />
-          <Chip tone="secondary" label={`${formatRate(problemsPerMinute)} a minute`} />
+          {problemsPerMinute !== null && (
+            <Chip tone="secondary" label={`${formatRate(problemsPerMinute)} a minute`} />
+          )}
           {trend && <Chip {...TREND_STYLES[trend]} label={TREND_LABELS[trend]} />}
         </Row>
       )}

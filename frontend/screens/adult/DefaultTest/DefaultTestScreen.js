@@ -6,6 +6,7 @@ import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SwitchRow from '../../../components/SwitchRow';
 import TestSettingsForm from '../../../components/TestSettingsForm';
+import SettingsError from '../../../components/TestSettingsForm/SettingsError';
 import { getDefaultSettings } from '../../../domain/profile';
 import { areSettingsValid, getSettingsKey } from '../../../domain/testSettings';
 import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard';
@@ -31,7 +32,12 @@ export default function DefaultTestScreen({ route }) {
   return (
     <Screen
       header={<Header title="Default test" subtitle={profile.name} />}
-      footer={<Button label="Save" disabled={!areSettingsValid(settings)} onPress={handleSave} />}
+      footer={
+        <>
+          <SettingsError settings={settings} />
+          <Button label="Save" disabled={!areSettingsValid(settings)} onPress={handleSave} />
+        </>
+      }
     >
       <TestSettingsForm settings={settings} onChange={setSettings} />
       {allProfileIds.length > 1 && (

@@ -34,7 +34,7 @@ import SummaryPreview from './SummaryPreview';
 export default function EmailForm({ test, profile, onQueued }) {
   const navigation = useNavigation();
   const session = useAccountStore((state) => state.session);
-  const isOnline = useNetworkStore((state) => state.isOnline);
+  const isOffline = useNetworkStore((state) => state.isConnected === false);
   const requestAdultAccess = useAdultGateStore((state) => state.requestAdultAccess);
   const updateProfiles = useStudentStore((state) => state.updateProfiles);
   const { messages, draft: savedDraft, saveDraft, enqueueMessage } = useOutboxStore();
@@ -77,7 +77,7 @@ export default function EmailForm({ test, profile, onQueued }) {
       header={<Header title="Email Results" subtitle={session && `From ${session.email}`} />}
       footer={footer}
     >
-      {!isOnline && (
+      {isOffline && (
         <Banner
           icon="cloud-offline"
           message={

@@ -43,7 +43,7 @@ export default function RosterImportScreen({ navigation }) {
       <Card>
         <TextField
           label="Names"
-          placeholder={'Mia\nNoah B.\nRivera, Ana'}
+          placeholder={'For example:\nMia\nNoah B.\nRivera, Ana'}
           hint="Paste one name on each line, or all on one line with commas."
           error={error}
           multiline

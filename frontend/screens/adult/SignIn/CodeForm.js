@@ -11,7 +11,12 @@ import RequestErrorBanner from '../../../components/RequestErrorBanner';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import TextField from '../../../components/TextField';
-import { CODE_LENGTH, getCodeError, normalizeCode } from '../../../domain/credentials';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  getCodeError,
+  normalizeCode,
+} from '../../../domain/credentials';
 import useRequest from '../../../hooks/useRequest';
 import { useAccountStore } from '../../../stores';
 
@@ -58,7 +63,7 @@ export default function CodeForm({ email }) {
           icon="mail-unread"
           iconTone="surface"
           title="Check your email"
-          subtitle={`We sent a link and a code to ${email}. They work for 15 minutes.`}
+          subtitle={`We sent a link and a code to ${email}. They work for ${CODE_LIFETIME_MINUTES} minutes.`}
         />
       </Card>
       <Card>

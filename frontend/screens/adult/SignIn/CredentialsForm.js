@@ -15,6 +15,7 @@ import {
   isValidAddress,
   normalizeAddress,
 } from '../../../domain/emailAddress';
+import useLayout from '../../../hooks/useLayout';
 import useRequest from '../../../hooks/useRequest';
 import { useAccountStore } from '../../../stores';
 
@@ -27,14 +28,15 @@ const NEW_ADULT_TEXT = {
   title: 'New here? Start with your email.',
   subtitle: 'Your first link creates your account. You need it only to email results.',
 };
-const EXPIRED_SESSION_TEXT = {
+const RETURNING_ADULT_TEXT = {
   title: 'Please sign in again',
-  subtitle: 'Your last sign-in has ended. Unsent emails are waiting in the Outbox.',
+  subtitle: 'It keeps your account safe. Any unsent emails wait in the Outbox.',
 };
 
 export default function CredentialsForm() {
-  const { lastEmail, isSessionExpired, requestMagicLink, signInWithPassword } = useAccountStore();
+  const { lastEmail, requestMagicLink, signInWithPassword } = useAccountStore();
   const { isPending, errorCode, runRequest } = useRequest();
+  const { isShort } = useLayout();
   const [method, setMethod] = useState('link');
   const [emailText, setEmailText] = useState(lastEmail);
   const [password, setPassword] = useState('');
@@ -66,12 +68,14 @@ export default function CredentialsForm() {
 
   return (
     <Screen header={<Header title="Adult Sign-in" />} footer={footer}>
-      <Card tone="primary">
-        <ListRow
-          leading={<Mascot size={64} />}
-          {...(isSessionExpired ? EXPIRED_SESSION_TEXT : NEW_ADULT_TEXT)}
-        />
-      </Card>
+      {!(isShort && usesPassword) && (
+        <Card tone="primary">
+          <ListRow
+            leading={<Mascot size={64} />}
+            {...(lastEmail ? RETURNING_ADULT_TEXT : NEW_ADULT_TEXT)}
+          />
+        </Card>
+      )}
       <SegmentedControl
         label="Sign-in method"
         options={METHODS}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { isCodeUsable } from '../../../domain/credentials';
 import { useAccountStore } from '../../../stores';
 import CodeForm from './CodeForm';
 import CredentialsForm from './CredentialsForm';
@@ -18,5 +19,9 @@ export default function SignInScreen({ navigation }) {
   // Returning to the previous screen already tells the adult how the link went.
   useEffect(() => dismissLinkResult, [dismissLinkResult]);
 
-  return pendingSignIn ? <CodeForm email={pendingSignIn.email} /> : <CredentialsForm />;
+  return pendingSignIn && isCodeUsable(pendingSignIn) ? (
+    <CodeForm email={pendingSignIn.email} />
+  ) : (
+    <CredentialsForm />
+  );
 }

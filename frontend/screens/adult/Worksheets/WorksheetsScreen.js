@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import Banner from '../../../components/Banner';
 import Header from '../../../components/Header';
 import PagePreview from '../../../components/PagePreview';
 import PrintButton from '../../../components/PrintButton';
@@ -8,10 +9,15 @@ import Section from '../../../components/Section';
 import SliderCard from '../../../components/SliderCard';
 import SwitchRow from '../../../components/SwitchRow';
 import TestSettingsForm from '../../../components/TestSettingsForm';
+import SettingsError from '../../../components/TestSettingsForm/SettingsError';
 import { formatCount } from '../../../domain/formatting';
 import { generateProblems } from '../../../domain/problemGeneration';
 import { areSettingsValid, INITIAL_TEST_SETTINGS } from '../../../domain/testSettings';
-import { generateVersions, VERSION_COUNT_LIMITS } from '../../../domain/worksheets';
+import {
+  countPossibleVersions,
+  generateVersions,
+  VERSION_COUNT_LIMITS,
+} from '../../../domain/worksheets';
 import { createWorksheetPages } from '../../../print/testPages';
 
 function generatePreview(settings) {
@@ -43,14 +49,22 @@ export default function WorksheetsScreen() {
     <Screen
       header={<Header title="Worksheets" />}
       footer={
-        <PrintButton
-          label={`Print ${formatCount(pageCount, 'page')}`}
-          disabled={!preview}
-          createPages={createPages}
-        />
+        <>
+          <SettingsError settings={settings} />
+          {preview && countPossibleVersions(settings) < versionCount && (
+            <Banner
+              icon="information-circle"
+              message="Some versions will be the same. Widen the range of numbers to make them all different."
+            />
+          )}
+          <PrintButton
+            label={`Print ${formatCount(pageCount, 'page')}`}
+            disabled={!preview}
+            createPages={createPages}
+          />
+        </>
       }
     >
-      <TestSettingsForm settings={settings} isForPaper onChange={setSettings} />
       <SliderCard
         label="Different versions"
         value={versionCount}
@@ -66,6 +80,7 @@ export default function WorksheetsScreen() {
           onChange={setHasAnswerKeys}
         />
       </Section>
+      <TestSettingsForm settings={settings} isForPaper onChange={setSettings} />
       {preview && <PagePreview page={preview.page} label="Preview of version 1" />}
     </Screen>
   );

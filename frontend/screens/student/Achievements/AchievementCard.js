@@ -5,6 +5,7 @@ import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import ProgressRing from '../../../components/ProgressRing';
 import { formatDate } from '../../../domain/calendar';
+import useLayout from '../../../hooks/useLayout';
 import { ACCENT_COLORS, createStylesHook, RADIUS, SPACING, useColors } from '../../../theme';
 
 const BADGES = {
@@ -28,6 +29,8 @@ function listDetails({ rule, target }, unlock, progress) {
 export default function AchievementCard({ achievement, unlock, stats }) {
   const styles = useStyles();
   const colors = useColors();
+  const { isTablet } = useLayout();
+  const size = isTablet ? 132 : 76;
   const { code, title, target } = achievement;
   const { icon, color } = BADGES[code];
   const progress = target ? Math.min(target, achievement.getProgress(stats)) : 0;
@@ -37,20 +40,20 @@ export default function AchievementCard({ achievement, unlock, stats }) {
     <Card
       accessible
       aria-label={[title, unlock ? 'unlocked' : 'locked', ...details].join(', ')}
-      style={[styles.card, !unlock && styles.lockedCard]}
+      style={[styles.card, isTablet && styles.tabletCard, !unlock && styles.lockedCard]}
     >
       <ProgressRing
-        size={76}
-        strokeWidth={5}
+        size={size}
+        strokeWidth={size / 15}
         fraction={unlock ? 1 : progress / (target ?? 1)}
         color={unlock ? color : colors.outline}
       >
         <View style={[styles.badge, { backgroundColor: unlock ? color : colors.border }]}>
-          <Icon name={icon} size={30} color={unlock ? colors.onFill : colors.outline} />
+          <Icon name={icon} size={0.4 * size} color={unlock ? colors.onFill : colors.outline} />
         </View>
       </ProgressRing>
       <AppText
-        variant="rowTitle"
+        variant={isTablet ? 'heading' : 'rowTitle'}
         tone={unlock ? 'surface' : 'neutral'}
         align="center"
         style={styles.title}
@@ -58,7 +61,12 @@ export default function AchievementCard({ achievement, unlock, stats }) {
         {title}
       </AppText>
       {details.map((detail) => (
-        <AppText key={detail} variant="footnote" tone="neutral" align="center">
+        <AppText
+          key={detail}
+          variant={isTablet ? 'body' : 'footnote'}
+          tone="neutral"
+          align="center"
+        >
           {detail}
         </AppText>
       ))}
@@ -68,12 +76,13 @@ export default function AchievementCard({ achievement, unlock, stats }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { flexGrow: 1, alignItems: 'center', gap: 0, padding: SPACING.md },
+  tabletCard: { paddingVertical: 36 },
   lockedCard: { backgroundColor: colors.surfaceMuted },
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 58,
-    height: 58,
+    width: '76%',
+    height: '76%',
     borderRadius: RADIUS.round,
   },
   title: { marginTop: SPACING.sm },

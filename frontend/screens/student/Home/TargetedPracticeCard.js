@@ -3,10 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import ActionRow from '../../../components/ActionRow';
 import IconTile from '../../../components/IconTile';
 import Section from '../../../components/Section';
-import { listWeakFacts } from '../../../domain/facts';
 import { formatProblem, formatShortList } from '../../../domain/formatting';
 import { getNextTestSettings } from '../../../domain/profile';
-import { createTargetedPractice, findTargetedOperation } from '../../../domain/targetedPractice';
+import {
+  createTargetedPractice,
+  findTargetedOperation,
+  listTargetFacts,
+} from '../../../domain/targetedPractice';
 import useRatedFacts from '../../../hooks/useRatedFacts';
 import { useEntitlementStore, useTestRunStore } from '../../../stores';
 import { useColors } from '../../../theme';
@@ -38,7 +41,7 @@ export default function TargetedPracticeCard({ profile }) {
       <ActionRow
         leading={<IconTile icon="flash" fill={secondary} />}
         title="Practice tricky facts"
-        subtitle={formatShortList(listWeakFacts(factsByOperation[operation]).map(formatProblem))}
+        subtitle={formatShortList(listTargetFacts(factsByOperation[operation]).map(formatProblem))}
         onPress={handleStart}
       />
     </Section>

@@ -32,7 +32,8 @@ export default function FactGrid({
   secondOperands,
   onSelect,
 }) {
-  const height = useLayout().isTablet ? 44 : 28;
+  const { isTablet } = useLayout();
+  const height = isTablet ? 40 : 28;
   const factsByKey = new Map(ratedFacts.map((fact) => [getFactKey(fact), fact]));
 
   function renderCell(first, second) {
@@ -49,7 +50,7 @@ export default function FactGrid({
         onPress={() => onSelect(fact)}
         style={[styles.cell, { height }]}
       >
-        <FactLevelMark level={fact.level} style={styles.mark} />
+        <FactLevelMark level={fact.level} iconScale={isTablet ? 1.5 : 1} style={styles.mark} />
       </Touchable>
     );
   }

@@ -4,19 +4,19 @@ import Icon from '../../../components/Icon';
 import { useColors } from '../../../theme';
 import { FACT_LEVELS } from './factLevels';
 
-export default function FactLevelMark({ level, style }) {
-  const { primary, onFill, tones } = useColors();
+export default function FactLevelMark({ level, iconScale = 1, style }) {
+  const { border, primary, onFill, tones } = useColors();
   const { icon, iconSize } = FACT_LEVELS[level];
   const { fill, text } = {
     fluent: { fill: primary, text: onFill },
     developing: tones.primary,
     weak: tones.warning,
-    unseen: tones.neutral,
+    unseen: { fill: border },
   }[level];
 
   return (
     <View style={[styles.mark, { backgroundColor: fill }, style]}>
-      {icon && <Icon name={icon} size={iconSize} color={text} />}
+      {icon && <Icon name={icon} size={iconSize * iconScale} color={text} />}
     </View>
   );
 }

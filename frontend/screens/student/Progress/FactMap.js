@@ -4,14 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import SegmentedControl from '../../../components/SegmentedControl';
-import { createRange, splitIntoChunks } from '../../../domain/range';
+import { createRange } from '../../../domain/range';
+import useLayout from '../../../hooks/useLayout';
 import FactGrid from './FactGrid';
 
-// More columns than this are too narrow to tap on a small phone, so a wider range is paged.
-const PAGE_SIZE = 11;
+const FIRST_PAGE_MAX_OPERAND = 10;
 
-function listOperandPages(operands) {
-  return splitIntoChunks(createRange(Math.min(...operands), Math.max(...operands)), PAGE_SIZE);
+/** Splits a range that has more than `maxCount` operands, whose cells would be too small to tap. */
+function listOperandPages(operands, maxCount) {
+  const [min, max] = [Math.min(...operands), Math.max(...operands)];
+  if (max - min < maxCount) {
+    return [createRange(min, max)];
+  }
+  return [createRange(min, FIRST_PAGE_MAX_OPERAND), createRange(FIRST_PAGE_MAX_OPERAND + 1, max)];
 }
 
 function PagePicker({ label, pages, pageIndex, onChange }) {
@@ -39,8 +44,15 @@ function PagePicker({ label, pages, pageIndex, onChange }) {
 export default function FactMap({ operation, ratedFacts, onSelect }) {
   const [rowPageIndex, setRowPageIndex] = useState(0);
   const [columnPageIndex, setColumnPageIndex] = useState(0);
-  const rowPages = listOperandPages(ratedFacts.map((fact) => fact.first));
-  const columnPages = listOperandPages(ratedFacts.map((fact) => fact.second));
+  const maxCount = useLayout().isNarrow ? 11 : 13;
+  const rowPages = listOperandPages(
+    ratedFacts.map((fact) => fact.first),
+    maxCount,
+  );
+  const columnPages = listOperandPages(
+    ratedFacts.map((fact) => fact.second),
+    maxCount,
+  );
 
   return (
     <>

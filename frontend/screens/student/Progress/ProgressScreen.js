@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react';
 
 import AppText from '../../../components/AppText';
+import Grid from '../../../components/Grid';
 import Header from '../../../components/Header';
 import LoadingState from '../../../components/LoadingState';
 import NoTestsState from '../../../components/NoTestsState';
 import Screen from '../../../components/Screen';
 import { isScoredTest } from '../../../domain/scoring';
 import useHistoryQuery from '../../../hooks/useHistoryQuery';
+import useLayout from '../../../hooks/useLayout';
 import useRatedFacts from '../../../hooks/useRatedFacts';
 import ChartsCard from './ChartsCard';
 import FactMapCard from './FactMapCard';
@@ -21,6 +23,8 @@ export default function ProgressScreen({ route }) {
   );
   const factsByOperation = useRatedFacts(profileId);
   const [selectedFact, setSelectedFact] = useState(null);
+  const { isTablet, isLandscape } = useLayout();
+  const isSideBySide = isTablet && isLandscape;
   const testCount = result?.summaries.length;
 
   const header = (
@@ -36,6 +40,7 @@ export default function ProgressScreen({ route }) {
   return (
     <Screen
       header={header}
+      isWide={isSideBySide}
       overlay={
         selectedFact && <FactSheet fact={selectedFact} onClose={() => setSelectedFact(null)} />
       }
@@ -48,14 +53,16 @@ export default function ProgressScreen({ route }) {
           isUnreadable={result.hasUnreadablePage}
         />
       )}
-      {testCount > 0 && <ChartsCard summaries={result.summaries.toReversed()} />}
-      {result && factsByOperation && (
-        <FactMapCard
-          factsByOperation={factsByOperation}
-          initialOperation={result.summaries[0]?.settings.operation}
-          onSelectFact={setSelectedFact}
-        />
-      )}
+      <Grid columnCount={isSideBySide ? 2 : 1}>
+        {testCount > 0 && <ChartsCard summaries={result.summaries.toReversed()} />}
+        {result && factsByOperation && (
+          <FactMapCard
+            factsByOperation={factsByOperation}
+            initialOperation={result.summaries[0]?.settings.operation}
+            onSelectFact={setSelectedFact}
+          />
+        )}
+      </Grid>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -21,8 +22,11 @@ import useLayout from '../../../hooks/useLayout';
 import useStudent from '../../../hooks/useStudent';
 import useTest from '../../../hooks/useTest';
 import { useTestRunStore } from '../../../stores';
-import { SPACING } from '../../../theme';
+import { GRID_MAX_WIDTH, SPACING } from '../../../theme';
 import ScoreCard from './ScoreCard';
+
+// The buttons appear where the keypad was, under the finger of a student who is still typing.
+const INPUT_DELAY_MS = 700;
 
 export default function ResultsScreen({ navigation, route }) {
   const { profileId } = route.params;
@@ -34,6 +38,12 @@ export default function ResultsScreen({ navigation, route }) {
   const test = useTest(testParams) ?? endedTest;
   const openAdultScreen = useAdultNavigation();
   const { isNarrow } = useLayout();
+  const [isInputEnabled, setIsInputEnabled] = useState(endedTest.endedBy === 'user');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const actions = [
     { label: 'Review', icon: 'pencil', onPress: () => navigation.navigate('Review', testParams) },
@@ -42,7 +52,7 @@ export default function ResultsScreen({ navigation, route }) {
   ];
 
   const footer = (
-    <>
+    <View pointerEvents={isInputEnabled ? 'auto' : 'none'} style={styles.footer}>
       <Grid columnCount={3} gap={SPACING.sm}>
         {actions.map(({ label, icon, onPress }) => (
           <Button
@@ -56,11 +66,11 @@ export default function ResultsScreen({ navigation, route }) {
         ))}
       </Grid>
       <Button label="Done" onPress={() => navigation.popTo('Home', { profileId })} />
-    </>
+    </View>
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} isWide>
       <ScoreCard test={test} profile={profile} />
       <Grid columnCount={3} gap={SPACING.sm}>
         <StatCard
@@ -84,13 +94,14 @@ export default function ResultsScreen({ navigation, route }) {
         <AppText role="heading" variant="label" tone="neutral" style={styles.answersTitle}>
           Your answers
         </AppText>
-        <ProblemGrid problems={test.problems} />
+        <ProblemGrid problems={test.problems} screenMaxWidth={GRID_MAX_WIDTH} />
       </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
   answers: { padding: SPACING.md },
   answersTitle: { marginTop: 2, marginLeft: SPACING.xs },
 });

@@ -4,8 +4,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { createRange } from '../../../domain/range';
 import { ACCENT_COLORS, useColors } from '../../../theme';
 
-const MAX_SIZE = 240;
-const MAX_CELL_SIZE = 22;
+const MAX_CELL_SIZE = 26;
 // A gap follows every fifth row and column, so that a child can count by fives.
 const GROUP_SIZE = 5;
 const GROUP_GAP = 0.4;
@@ -15,11 +14,11 @@ const EMPTY_ROW_LENGTH = 5;
 const getOffset = (index) => index + Math.floor(index / GROUP_SIZE) * GROUP_GAP;
 const getLength = (count) => getOffset(count - 1) + 1;
 
-export default function DotArray({ rowCount, columnCount }) {
+export default function DotArray({ rowCount, columnCount, maxSize }) {
   const colors = useColors();
   const width = getLength(columnCount || EMPTY_ROW_LENGTH);
   const height = getLength(rowCount || 1);
-  const cellSize = Math.min(MAX_CELL_SIZE, MAX_SIZE / Math.max(width, height));
+  const cellSize = Math.min(MAX_CELL_SIZE, maxSize / Math.max(width, height));
   // One path draws a whole row: a very short segment with round caps is a dot.
   const rowPath = createRange(0, columnCount - 1)
     .map((index) => `M${getOffset(index) + 0.5} 0.5h0.001`)
@@ -61,5 +60,5 @@ export default function DotArray({ rowCount, columnCount }) {
 }
 
 const styles = StyleSheet.create({
-  array: { alignSelf: 'center' },
+  array: { flexShrink: 0, alignSelf: 'center' },
 });

@@ -12,6 +12,7 @@ import { isCorrectable } from '../../../domain/corrections';
 import { isReached } from '../../../domain/testLifecycle';
 import useAdultNavigation from '../../../hooks/useAdultNavigation';
 import { useHistoryStore } from '../../../stores';
+import { GRID_MAX_WIDTH } from '../../../theme';
 import CorrectionSheet from './CorrectionSheet';
 import ReviewSummaryCard from './ReviewSummaryCard';
 
@@ -68,13 +69,18 @@ function Review({ test }) {
   );
 
   return (
-    <Screen header={header} overlay={overlay}>
+    <Screen header={header} overlay={overlay} isWide>
       <ReviewSummaryCard test={test} correctableCount={correctableCount} />
       <TestEmailStatus testId={test.id} />
       <AppText tone="neutral">
         {correctableCount > 0 ? 'Tap a red problem to try it again.' : 'Nothing left to correct.'}
       </AppText>
-      <ProblemGrid problems={problems} isLarge onCorrect={setSelectedProblem} />
+      <ProblemGrid
+        problems={problems}
+        isLarge
+        screenMaxWidth={GRID_MAX_WIDTH}
+        onCorrect={setSelectedProblem}
+      />
     </Screen>
   );
 }

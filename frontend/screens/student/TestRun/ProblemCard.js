@@ -17,9 +17,11 @@ import TestAnswerBox from './TestAnswerBox';
 import VerticalProblem from './VerticalProblem';
 
 const GRID_CELL_SIZE = 24;
+// Keeps the first operand clear of the name and Skip on a small phone.
+const TOP_PADDING = 20;
 const MAX_FONT_SIZE = 112;
 // The space that the problem needs, relative to its font size.
-const HEIGHT_RATIO = 4.3;
+const HEIGHT_RATIO = 4.2;
 const WIDTH_RATIO = 4.95;
 
 function createGridPath({ width, height }) {
@@ -37,7 +39,7 @@ export default function ProblemCard({ profile }) {
   const skipProblem = useTestRunStore((state) => state.skipProblem);
   const [size, handleLayout] = useElementSize({ width: 358, height: 372 });
   const fontSize = Math.floor(
-    Math.min(MAX_FONT_SIZE, size.height / HEIGHT_RATIO, size.width / WIDTH_RATIO),
+    Math.min(MAX_FONT_SIZE, (size.height - TOP_PADDING) / HEIGHT_RATIO, size.width / WIDTH_RATIO),
   );
   const lineStyle = {
     height: fontSize / 12,
@@ -75,7 +77,14 @@ export default function ProblemCard({ profile }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 0, overflow: 'hidden' },
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 0,
+    paddingTop: TOP_PADDING,
+    overflow: 'hidden',
+  },
   answer: { justifyContent: 'center' },
   line: { borderRadius: RADIUS.round },
   student: { position: 'absolute', top: SPACING.md, left: SPACING.md, maxWidth: '34%' },

@@ -7,6 +7,7 @@ import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import TestSettingsForm from '../../../components/TestSettingsForm';
+import SettingsError from '../../../components/TestSettingsForm/SettingsError';
 import { formatFullSettings } from '../../../domain/formatting';
 import { generateProblems } from '../../../domain/problemGeneration';
 import { getDefaultSettings, getNextTestSettings } from '../../../domain/profile';
@@ -35,12 +36,15 @@ export default function TestSetupScreen({ navigation, route }) {
         </Header>
       }
       footer={
-        <Button
-          label="Start"
-          icon="play"
-          disabled={!areSettingsValid(settings)}
-          onPress={handleStart}
-        />
+        <>
+          <SettingsError settings={settings} />
+          <Button
+            label="Start"
+            icon="play"
+            disabled={!areSettingsValid(settings)}
+            onPress={handleStart}
+          />
+        </>
       }
     >
       <TestSettingsForm settings={settings} onChange={setSettings} />

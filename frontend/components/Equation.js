@@ -5,12 +5,11 @@ import { formatSpokenProblem } from '../domain/formatting';
 import { OPERATIONS } from '../domain/operations';
 import useAnimation from '../hooks/useAnimation';
 import useElementSize from '../hooks/useElementSize';
+import useLayout from '../hooks/useLayout';
 import { DIGIT_WIDTH_RATIO, useColors } from '../theme';
-import AnswerBox from './AnswerBox';
 import Numeral from './Numeral';
 import Row from './Row';
 
-const MAX_FONT_SIZE = 46;
 // The two operators, the answer box and the gaps, relative to the font size.
 const FIXED_WIDTH_RATIO = 5.2;
 const SHAKE_INTERPOLATION = {
@@ -18,14 +17,15 @@ const SHAKE_INTERPOLATION = {
   outputRange: [0, -10, 10, -6, 6, 0],
 };
 
-/** A horizontal problem and its AnswerBox. It shakes whenever `wrongAnswerCount` increases. */
-export default function EquationEntry({ problem, wrongAnswerCount, ...answerBoxProps }) {
+/** A horizontal problem and its answer. It shakes whenever `wrongAnswerCount` increases. */
+export default function Equation({ problem, wrongAnswerCount, renderAnswer }) {
   const { primary } = useColors();
   const [{ width }, handleLayout] = useElementSize({ width: 300 });
   const [shakeProgress, startShake] = useAnimation({ durationMs: 350 });
+  const maxFontSize = useLayout().isShort ? 32 : 46;
   const digitCount = `${problem.a}${problem.b}`.length;
   const widthRatio = digitCount * DIGIT_WIDTH_RATIO + FIXED_WIDTH_RATIO;
-  const fontSize = Math.min(MAX_FONT_SIZE, Math.floor(width / widthRatio));
+  const fontSize = Math.min(maxFontSize, Math.floor(width / widthRatio));
   const gap = fontSize / 4;
 
   useEffect(() => {
@@ -48,7 +48,7 @@ export default function EquationEntry({ problem, wrongAnswerCount, ...answerBoxP
           <Numeral fontSize={fontSize}>{problem.b}</Numeral>
           <Numeral fontSize={fontSize}>=</Numeral>
         </Row>
-        <AnswerBox fontSize={fontSize} {...answerBoxProps} />
+        {renderAnswer(fontSize)}
       </Row>
     </Animated.View>
   );
