@@ -1,5 +1,6 @@
 """PDF files on disk, each named after the id of its `Attachment` row."""
 
+import os
 from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
@@ -19,8 +20,22 @@ def get_attachment_path(attachment_id: UUID) -> Path:
 
 
 def save_attachment_file(attachment_id: UUID, upload: FileStorage) -> None:
-    get_attachment_directory().mkdir(mode=0o700, parents=True, exist_ok=True)
-    upload.save(get_attachment_path(attachment_id))
+    """Write `upload` and its directory entry to disk, so that both survive a power failure."""
+    directory = get_attachment_directory()
+    directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    with get_attachment_path(attachment_id).open("wb") as file:
+        upload.save(file)
+        file.flush()
+        os.fsync(file.fileno())
+    sync_directory(directory)
+
+
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def list_attachment_file_ids() -> set[UUID]:

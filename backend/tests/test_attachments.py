@@ -1,3 +1,4 @@
+import os
 from uuid import UUID
 
 import pytest
@@ -78,3 +79,31 @@ def test_unwritable_directory_gives_503(adult_client, attachment_directory):
     attachment_directory.touch()
 
     assert get_error(adult_client.upload_attachment()) == (503, "service_unavailable")
+
+
+def test_upload_syncs_the_file_and_its_directory(adult_client, attachment_directory, monkeypatch):
+    synced_inodes = []
+    monkeypatch.setattr(
+        os, "fsync", lambda descriptor: synced_inodes.append(os.fstat(descriptor).st_ino)
+    )
+
+    adult_client.upload_attachment()
+
+    [file_path] = attachment_directory.iterdir()
+    assert synced_inodes == [file_path.stat().st_ino, attachment_directory.stat().st_ino]
+
+
+def test_missing_file_fails_every_recipient(
+    adult_client, attachment_id, attachment_directory, run_queued_tasks
+):
+    response = adult_client.send_email(
+        to=["a@example.com", "b@example.com"], attachmentId=attachment_id
+    )
+    [file_path] = attachment_directory.iterdir()
+    file_path.unlink()
+
+    run_queued_tasks()
+
+    result = adult_client.get_email_status(response.json["emailId"]).json
+    assert result["status"] == "failed"
+    assert result["failedRecipients"] == ["a@example.com", "b@example.com"]

@@ -1,5 +1,6 @@
 """Delivery of results emails."""
 
+import logging
 from uuid import UUID
 
 from celery import shared_task
@@ -9,8 +10,10 @@ from sumtick.extensions import db
 from sumtick.mail.messages import build_results_message
 from sumtick.mail.smtp import send_message
 from sumtick.models.base import get_current_time
-from sumtick.models.email import DeliveryStatus, Email
+from sumtick.models.email import DeliveryStatus, Email, Recipient
 from sumtick.sockets import emit_email_status
+
+logger = logging.getLogger(__name__)
 
 
 @shared_task
@@ -24,11 +27,21 @@ def deliver_email(email_id: UUID) -> None:
         recipient = next((recipient for recipient in email.recipients if recipient.is_due), None)
         if recipient is None:
             return
-        recipient.record_result(send_message(build_results_message(email, recipient)))
+        recipient.record_result(send_results_message(email, recipient))
         if email.status is not DeliveryStatus.PENDING:
             complete_email(email)
             return
         db.session.commit()
+
+
+def send_results_message(email: Email, recipient: Recipient) -> DeliveryStatus:
+    try:
+        message = build_results_message(email, recipient)
+    except FileNotFoundError as error:
+        # Only the app can replace the file: it uploads a new one when the adult retries.
+        logger.error("Attachment of email %s is missing: %s", email.id, error)
+        return DeliveryStatus.FAILED
+    return send_message(message)
 
 
 def lock_email(email_id: UUID) -> Email | None:
