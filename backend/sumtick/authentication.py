@@ -5,6 +5,7 @@ from uuid import UUID
 
 from flask import Response
 from flask_jwt_extended import JWTManager, create_access_token, get_current_user
+from sqlalchemy.orm import Session
 
 from sumtick.errors import ApiError, build_error_response
 from sumtick.extensions import db
@@ -16,7 +17,9 @@ jwt = JWTManager()
 
 @jwt.user_lookup_loader
 def find_access_token(_header: dict[str, Any], claims: dict[str, Any]) -> AccessToken | None:
-    return db.session.get(AccessToken, UUID(claims["jti"]))
+    # `db.session` would hold its connection while the route reads a slow client's body.
+    with Session(db.engine) as session:
+        return session.get(AccessToken, UUID(claims["jti"]))
 
 
 @jwt.expired_token_loader

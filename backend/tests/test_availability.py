@@ -1,4 +1,5 @@
 import socket
+from io import BytesIO
 
 import pytest
 from sqlalchemy import text
@@ -60,3 +61,29 @@ def test_failed_insert_is_logged_without_content(app, build_app, issue_token, mo
 
     assert "INSERT INTO emails" in caplog.text
     assert "Rosalind" not in caplog.text
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "content_type"),
+    [
+        ("POST", "/auth/login", "application/json"),
+        ("POST", "/auth/magic", "application/json"),
+        ("POST", "/auth/magic/verify", "application/json"),
+        ("PUT", "/auth/password", "application/json"),
+        ("POST", "/email/send", "application/json"),
+        ("POST", "/email/attachments", "multipart/form-data; boundary=boundary"),
+    ],
+)
+def test_body_is_read_without_a_database_connection(adult_client, method, path, content_type):
+    connection_counts = set()
+
+    class RecordingStream(BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(db.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    adult_client.open(
+        path, method=method, content_type=content_type, input_stream=RecordingStream(b"{}")
+    )
+
+    assert connection_counts == {0}
