@@ -1,11 +1,17 @@
 """Every rate limit. The counters are moving windows in Redis, shared by all API processes."""
 
+from datetime import timedelta
+from uuid import UUID
+
 from flask import request
-from flask_jwt_extended import get_jwt_identity
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
+from sqlalchemy import func, select
 
 from sumtick.errors import ApiError
+from sumtick.extensions import db
+from sumtick.models.base import get_current_time
+from sumtick.models.email import Email
 from sumtick.schemas.error import ErrorCode
 from sumtick.schemas.fields import normalize_address
 
@@ -15,7 +21,8 @@ LOGIN_LIMIT_PER_ADDRESS = "10 per 15 minutes"
 MAGIC_LINK_LIMIT_PER_IP = "200 per hour"
 MAGIC_LINK_LIMIT_PER_ADDRESS = "5 per 15 minutes; 20 per day"
 VERIFICATION_LIMIT_PER_IP = "300 per 15 minutes"
-EMAIL_LIMIT_PER_ADULT = "20 per day"
+MAX_DAILY_EMAIL_COUNT = 20
+EMAIL_LIMIT_PER_ADULT = f"{MAX_DAILY_EMAIL_COUNT} per day"
 # The app uploads again on each of a message's 5 attempts.
 UPLOAD_LIMIT_PER_ADULT = "100 per day"
 
@@ -27,10 +34,22 @@ def get_requested_address() -> str:
     return normalize_address(request.get_json()["email"])
 
 
-def consume_email_quota() -> None:
-    """Count one message against the signed-in adult's daily limit, or raise `ApiError`."""
+def count_recent_emails(adult_id: UUID) -> int:
+    cutoff = get_current_time() - timedelta(days=1)
+    return db.session.scalars(
+        select(func.count()).where(Email.adult_id == adult_id, Email.created_at > cutoff)
+    ).one()
+
+
+def consume_email_quota(adult_id: UUID) -> None:
+    """Count a new, flushed `Email` against the daily limit, or raise `ApiError`.
+
+    Requires the row lock of `adult_id`. The rows enforce the limit if Redis loses its counter.
+    """
+    if count_recent_emails(adult_id) > MAX_DAILY_EMAIL_COUNT:
+        raise ApiError(ErrorCode.DAILY_LIMIT_REACHED)
     try:
-        with limiter.limit(EMAIL_LIMIT_PER_ADULT, key_func=get_jwt_identity):
+        with limiter.limit(EMAIL_LIMIT_PER_ADULT, key_func=lambda: str(adult_id)):
             return
     except RateLimitExceeded as error:
         raise ApiError(ErrorCode.DAILY_LIMIT_REACHED) from error

@@ -1,9 +1,24 @@
+import time
 from collections import Counter
+from datetime import timedelta
 
 import pytest
 
 from tests.support.api_client import get_error
 from tests.support.concurrency import call_concurrently
+from tests.support.services import empty_redis_database
+
+
+@pytest.fixture
+def advance_window(advance_time, monkeypatch):
+    """Return a function that simulates elapsed time for both the rows and Flask-Limiter."""
+
+    def advance_window(duration):
+        advance_time(duration)
+        get_timestamp = time.time
+        monkeypatch.setattr(time, "time", lambda: get_timestamp() + duration.total_seconds())
+
+    return advance_window
 
 
 def exhaust_magic_link_ip_limit(client, forwarded_for):
@@ -79,6 +94,31 @@ def test_21st_email_reaches_the_daily_limit(adult_client):
 
     assert response.status_code == 429
     assert response.json == {"code": "daily_limit_reached", "message": "Daily email limit reached"}
+
+
+def test_daily_limit_holds_after_redis_is_emptied(app, adult_client):
+    for _ in range(15):
+        adult_client.send_email()
+    with app.app_context():
+        empty_redis_database()
+
+    statuses = call_concurrently(lambda _: adult_client.send_email().status_code, thread_count=20)
+
+    assert Counter(statuses) == {200: 5, 429: 15}
+
+
+@pytest.mark.parametrize(("hours", "expected_count"), [(11, 0), (12, 5), (24, 20)])
+def test_daily_limit_is_a_moving_window(adult_client, advance_window, hours, expected_count):
+    for _ in range(5):
+        adult_client.send_email()
+    advance_window(timedelta(hours=12))
+    for _ in range(15):
+        adult_client.send_email()
+    advance_window(timedelta(hours=hours))
+
+    statuses = [adult_client.send_email().status_code for _ in range(21)]
+
+    assert statuses.count(200) == expected_count
 
 
 def test_daily_limit_belongs_to_the_adult(adult_client, create_adult_client, other_adult_client):

@@ -61,7 +61,7 @@ def send_email(body: dict[str, Any], headers: dict[str, str]) -> Email:
     db.session.add(email)
     # Quota cannot be refunded, so it is consumed after every other step that can fail.
     db.session.flush()
-    consume_email_quota()
+    consume_email_quota(adult.id)
     db.session.commit()
     enqueue_task(deliver_email, email.id)
     return email
