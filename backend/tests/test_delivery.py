@@ -5,12 +5,34 @@ from uuid import UUID
 import pytest
 from kombu.exceptions import OperationalError
 
+from sumtick.mail.smtp import send_message
 from sumtick.tasks import results
 from tests.support.builders import build_summary
 from tests.support.concurrency import call_concurrently
 from tests.support.services import empty_redis_database
 
 ADDRESSES = ["a@example.com", "b@example.com"]
+
+
+@pytest.fixture
+def delete_account_during_delivery(adult_client, run_queued_tasks, monkeypatch):
+    """Return a function that deletes the account while the worker is sending a message."""
+
+    def delete_account_during_delivery():
+        responses = []
+
+        def delete_account_and_send(message):
+            # On another thread, the request does not share the task's database session.
+            responses.extend(
+                call_concurrently(lambda _: adult_client.delete("/auth/account"), thread_count=1)
+            )
+            return send_message(message)
+
+        monkeypatch.setattr(results, "send_message", delete_account_and_send)
+        run_queued_tasks()
+        return responses[0]
+
+    return delete_account_during_delivery
 
 
 def test_permanent_refusal_fails_only_that_recipient(adult_client, run_queued_tasks, smtp_server):
@@ -129,3 +151,24 @@ def test_refusal_is_logged_without_content_or_address(
     assert "with code 554" in caplog.text
     assert "Rosalind" not in caplog.text
     assert "teacher@example.com" not in caplog.text
+
+
+def test_account_deletion_does_not_wait_for_smtp(
+    adult_client, delete_account_during_delivery, dump_database
+):
+    adult_client.send_email(**adult_client.upload_attachment().json)
+
+    response = delete_account_during_delivery()
+
+    assert response.status_code == 204
+    assert dump_database() == ""
+
+
+def test_account_deletion_cancels_the_remaining_recipients(
+    adult_client, delete_account_during_delivery, smtp_server
+):
+    adult_client.send_email(to=ADDRESSES)
+
+    delete_account_during_delivery()
+
+    assert smtp_server.delivered_addresses == ["a@example.com"]

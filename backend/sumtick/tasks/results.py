@@ -4,6 +4,8 @@ import logging
 from uuid import UUID
 
 from celery import shared_task
+from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
 
 from sumtick.attachment_files import delete_attachment_files
 from sumtick.extensions import db
@@ -18,16 +20,15 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def deliver_email(email_id: UUID) -> None:
-    """Send a separate message to each due recipient, committing after each one.
-
-    The row lock is held during the SMTP exchange. It excludes other workers, and PostgreSQL
-    releases it if this worker dies.
-    """
-    while email := lock_email(email_id):
+    """Send a separate message to each due recipient, committing after each one."""
+    while email := claim_email(email_id):
         recipient = next((recipient for recipient in email.recipients if recipient.is_due), None)
         if recipient is None:
             return
-        recipient.record_result(send_results_message(email, recipient))
+        status = send_results_message(email, recipient)
+        if not lock_email_row(email_id):
+            return
+        recipient.record_result(status)
         if email.status is not DeliveryStatus.PENDING:
             complete_email(email)
             return
@@ -44,10 +45,23 @@ def send_results_message(email: Email, recipient: Recipient) -> DeliveryStatus:
     return send_message(message)
 
 
-def lock_email(email_id: UUID) -> Email | None:
-    """Lock and reload the email. Returns None if it is deleted or locked by another worker."""
+def claim_email(email_id: UUID) -> Email | None:
+    """Exclude other workers until the transaction ends, and reload the email.
+
+    Returns None if it is deleted or claimed by another worker. The claim is an advisory lock,
+    because a row lock held during the SMTP exchange would block the account's deletion.
+    """
+    lock_key = func.hashtextextended(str(email_id), 0)
+    if not db.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        return None
     db.session.expunge_all()
-    return db.session.get(Email, email_id, with_for_update={"skip_locked": True})
+    # One statement, so that a concurrent deletion cannot leave the email partly loaded.
+    return db.session.get(Email, email_id, options=[joinedload("*")])
+
+
+def lock_email_row(email_id: UUID) -> bool:
+    """Lock a claimed email before changing it. Returns False if it has been deleted."""
+    return db.session.scalar(select(Email.id).filter_by(id=email_id).with_for_update()) is not None
 
 
 def complete_email(email: Email) -> None:

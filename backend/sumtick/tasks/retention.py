@@ -12,7 +12,7 @@ from sumtick.models.attachment import Attachment
 from sumtick.models.base import get_current_time
 from sumtick.models.email import DeliveryStatus, Email
 from sumtick.models.magic_link import MagicLink
-from sumtick.tasks.results import complete_email, lock_email
+from sumtick.tasks.results import claim_email, complete_email, lock_email_row
 
 # The margin covers the wait for the next run, so that content is gone within 24 hours.
 DELIVERY_TIMEOUT = timedelta(hours=24) - timedelta(minutes=5)
@@ -33,7 +33,8 @@ def fail_overdue_emails() -> None:
         select(Email.id).where(Email.completed_at.is_(None), Email.created_at <= cutoff)
     ).all()
     for email_id in email_ids:
-        if email := lock_email(email_id):
+        email = claim_email(email_id)
+        if email and lock_email_row(email_id):
             for recipient in email.get_recipients(DeliveryStatus.PENDING):
                 recipient.record_result(DeliveryStatus.FAILED)
             complete_email(email)
