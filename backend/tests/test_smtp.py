@@ -81,6 +81,15 @@ def test_mail_waits_for_valid_smtp_credentials(
     assert status == expected_status
 
 
+@pytest.mark.parametrize("reply_code", [530, 535, 538])
+def test_authentication_error_for_a_recipient_is_temporary(
+    smtp_server, send_test_message, reply_code
+):
+    smtp_server.reply_by_address["a@example.com"] = f"{reply_code} Authentication required"
+
+    assert send_test_message() == "pending"
+
+
 def test_unresponsive_server_times_out(smtp_server, send_test_message):
     smtp_server.recipient_delay_seconds = 30
 

@@ -12,6 +12,8 @@ from flask_mail import Connection, Message
 from sumtick.models.email import DeliveryStatus
 
 MIN_PERMANENT_REPLY_CODE = 500
+# RFC 4954. Some servers report a missing login or missing TLS only in reply to the recipient.
+AUTHENTICATION_REPLY_CODES = {530, 535, 538}
 
 logger = logging.getLogger(__name__)
 
@@ -69,5 +71,7 @@ def send_message(message: Message) -> DeliveryStatus:
 
     # The reply text is not logged, because it can quote the address or the content.
     logger.warning("SMTP server refused message %s with code %d", message.msgId, reply_code)
+    if reply_code in AUTHENTICATION_REPLY_CODES:
+        return DeliveryStatus.PENDING
     is_permanent = reply_code >= MIN_PERMANENT_REPLY_CODE
     return DeliveryStatus.FAILED if is_permanent else DeliveryStatus.PENDING
