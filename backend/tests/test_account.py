@@ -54,6 +54,18 @@ def test_password_change_revokes_only_the_adults_other_tokens(
     assert other_adult_client.send_email().status_code == 200
 
 
+def test_password_change_voids_only_the_adults_magic_links(
+    adult_client, client, receive_sign_in_secrets
+):
+    own_secrets = receive_sign_in_secrets()
+    other_secrets = receive_sign_in_secrets("other@example.com")
+
+    adult_client.set_password()
+
+    assert get_error(client.verify_token(own_secrets.token)) == (401, "invalid_link")
+    assert client.verify_token(other_secrets.token).status_code == 200
+
+
 def test_logout_revokes_only_its_own_token(adult_client, create_adult_client):
     second_device_client = create_adult_client()
 

@@ -1,6 +1,7 @@
 """Password sign-in and account management."""
 
 import secrets
+from uuid import UUID
 
 from flask_jwt_extended import jwt_required
 from sqlalchemy import delete, select
@@ -54,10 +55,11 @@ def log_in(email: str, password: str) -> dict[str, object]:
 @blueprint.response(204)
 @blueprint.document_errors(ErrorCode.UNAUTHORIZED, ErrorCode.REAUTHENTICATION_REQUIRED)
 def set_password(password: str) -> None:
-    """Set the password within 15 minutes of a sign-in, and revoke the adult's other tokens."""
+    """Set the password within 15 minutes of a sign-in, and revoke other tokens and magic links."""
     access_token = get_access_token()
     if not access_token.is_fresh:
         raise ApiError(ErrorCode.REAUTHENTICATION_REQUIRED)
+    delete_magic_links(access_token.adult_id)
     adult = lock_current_adult()
     adult.password_hash = generate_password_hash(password)
     db.session.execute(
@@ -84,9 +86,15 @@ def log_out() -> None:
 @blueprint.document_errors(ErrorCode.UNAUTHORIZED)
 def delete_account() -> None:
     """Delete the account with its tokens, magic links, emails and attachments."""
+    delete_magic_links(get_access_token().adult_id)
     adult = lock_current_adult()
     attachment_ids = db.session.scalars(select(Attachment.id).filter_by(adult_id=adult.id)).all()
-    db.session.execute(delete(MagicLink).filter_by(address=adult.address))
     db.session.delete(adult)
     db.session.commit()
     delete_attachment_files(attachment_ids)
+
+
+def delete_magic_links(adult_id: UUID) -> None:
+    """Call before locking the adult: verification locks in that order, which avoids a deadlock."""
+    address = select(Adult.address).filter_by(id=adult_id).scalar_subquery()
+    db.session.execute(delete(MagicLink).filter_by(address=address))

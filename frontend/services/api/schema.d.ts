@@ -26,7 +26,7 @@ export interface paths {
             cookie?: never;
         };
         get?: never;
-        /** Set the password within 15 minutes of a sign-in, and revoke the adult's other tokens. */
+        /** Set the password within 15 minutes of a sign-in, and revoke other tokens and magic links. */
         put: operations["setPassword"];
         post?: never;
         delete?: never;
