@@ -6,6 +6,7 @@ from uuid import UUID
 from flask import request
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
+from limits import parse
 from sqlalchemy import func, select
 
 from sumtick.errors import ApiError
@@ -17,7 +18,7 @@ from sumtick.schemas.fields import normalize_address
 
 # The per-IP limits leave room for a school's whole staff behind one IP address.
 LOGIN_LIMIT_PER_IP = "300 per 15 minutes"
-LOGIN_LIMIT_PER_ADDRESS = "10 per 15 minutes"
+LOGIN_LIMIT_PER_ADDRESS = parse("10 per 15 minutes")
 MAGIC_LINK_LIMIT_PER_IP = "200 per hour"
 MAGIC_LINK_LIMIT_PER_ADDRESS = "5 per 15 minutes; 20 per day"
 VERIFICATION_LIMIT_PER_IP = "300 per 15 minutes"
@@ -32,6 +33,19 @@ limiter = Limiter(key_func=get_remote_address, strategy="moving-window")
 def get_requested_address() -> str:
     """Return the body's `email` as a rate limit key. Requires a validated body."""
     return normalize_address(request.get_json()["email"])
+
+
+def consume_login_quota(address: str) -> None:
+    """Count one login against `address`, or raise `ApiError`.
+
+    Counting precedes the password check, so that concurrent guesses cannot exceed the limit.
+    """
+    if not limiter.limiter.hit(LOGIN_LIMIT_PER_ADDRESS, "login", address):
+        raise ApiError(ErrorCode.RATE_LIMITED)
+
+
+def reset_login_quota(address: str) -> None:
+    limiter.limiter.clear(LOGIN_LIMIT_PER_ADDRESS, "login", address)
 
 
 def count_recent_emails(adult_id: UUID) -> int:

@@ -34,12 +34,34 @@ def exhaust_daily_limit(client):
         assert client.send_email(idempotency_key=f"key-{index}").status_code == 200
 
 
-def test_login_allows_10_attempts_per_normalized_address(client):
+def test_login_allows_10_failures_per_normalized_address(client):
     statuses = [client.log_in("adult@example.com").status_code for _ in range(10)]
 
     assert statuses == [401] * 10
     assert get_error(client.log_in(" ADULT@example.com")) == (429, "rate_limited")
     assert client.log_in("other@example.com").status_code == 401
+
+
+def test_successful_logins_do_not_exhaust_the_address_limit(adult_client, client):
+    adult_client.set_password()
+
+    statuses = [client.log_in().status_code for _ in range(11)]
+
+    assert statuses == [200] * 11
+
+
+def test_correct_password_is_refused_after_10_failures(adult_client, client):
+    adult_client.set_password()
+    for _ in range(10):
+        client.log_in(password="a wrong password")
+
+    assert get_error(client.log_in()) == (429, "rate_limited")
+
+
+def test_30_concurrent_logins_give_10_password_checks(client):
+    statuses = call_concurrently(lambda _: client.log_in().status_code, thread_count=30)
+
+    assert Counter(statuses) == {401: 10, 429: 20}
 
 
 def test_login_allows_300_attempts_per_ip(client, monkeypatch):

@@ -15,12 +15,7 @@ from sumtick.extensions import db
 from sumtick.models.adult import AccessToken, Adult
 from sumtick.models.attachment import Attachment
 from sumtick.models.magic_link import MagicLink
-from sumtick.rate_limits import (
-    LOGIN_LIMIT_PER_ADDRESS,
-    LOGIN_LIMIT_PER_IP,
-    get_requested_address,
-    limiter,
-)
+from sumtick.rate_limits import LOGIN_LIMIT_PER_IP, consume_login_quota, limiter, reset_login_quota
 from sumtick.schemas.auth import LoginRequestSchema, PasswordRequestSchema, SignInSchema
 from sumtick.schemas.error import ErrorCode
 
@@ -36,15 +31,16 @@ blueprint = Blueprint("account", __name__, url_prefix="/auth", description=__doc
 @blueprint.response(200, SignInSchema)
 @blueprint.document_errors(ErrorCode.INVALID_CREDENTIALS, ErrorCode.RATE_LIMITED)
 @limiter.limit(LOGIN_LIMIT_PER_IP)
-@limiter.limit(LOGIN_LIMIT_PER_ADDRESS, key_func=get_requested_address)
 def log_in(email: str, password: str) -> dict[str, object]:
     """Sign in with an email address and a password."""
+    consume_login_quota(email)
     # The shared lock makes a concurrent password change wait, and then revoke this token too.
     adult = db.session.scalar(select(Adult).filter_by(address=email).with_for_update(read=True))
     password_hash = adult.password_hash if adult else None
     is_password_correct = check_password_hash(password_hash or DUMMY_PASSWORD_HASH, password)
     if adult is None or not is_password_correct:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+    reset_login_quota(email)
     return commit_sign_in(adult.id)
 
 
