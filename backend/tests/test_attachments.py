@@ -23,12 +23,25 @@ def test_every_recipient_gets_the_pdf(adult_client, attachment_id, run_queued_ta
     assert [part.get_content() for part in parts] == [PDF_CONTENT, PDF_CONTENT]
 
 
-def test_mailed_filename_is_sanitized(adult_client, attachment_id, run_queued_tasks, smtp_server):
-    adult_client.send_email(summary=build_summary(firstName='Zoë/"x'), attachmentId=attachment_id)
+@pytest.mark.parametrize(
+    ("first_name", "expected_filename"),
+    [
+        ("Mia", "SumTick_Mia_2027-01-08.pdf"),
+        ('../Zoë/"x', "SumTick_Zoë_x_2027-01-08.pdf"),
+        ("Анна-Мария", "SumTick_Анна_Мария_2027-01-08.pdf"),
+        ("प्रिया", "SumTick_प्रिया_2027-01-08.pdf"),
+        ("明" * 20, f"SumTick_{'明' * 20}_2027-01-08.pdf"),
+        ("🦊", "SumTick_2027-01-08.pdf"),
+    ],
+)
+def test_mailed_filename_keeps_only_the_letters_of_the_name(
+    adult_client, attachment_id, run_queued_tasks, smtp_server, first_name, expected_filename
+):
+    adult_client.send_email(summary=build_summary(firstName=first_name), attachmentId=attachment_id)
 
     run_queued_tasks()
 
-    assert smtp_server.messages[0].get_payload(1).get_filename() == "SumTick_Zoe_x_2027-01-08.pdf"
+    assert smtp_server.messages[0].get_payload(1).get_filename() == expected_filename
 
 
 def test_file_is_stored_under_a_generated_name(adult_client, attachment_directory):

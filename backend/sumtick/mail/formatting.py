@@ -1,8 +1,12 @@
 """Wording and symbols shared by the HTML and plain text templates."""
 
+import unicodedata
+
 from sumtick.summary import Operation, Problem, ProblemState, Settings, Summary
 
 BLANK_ANSWER = "—"
+# Unicode letters, combining marks and numbers.
+FILENAME_CATEGORIES = ("L", "M", "N")
 OPERATION_NAMES = {
     Operation.ADD: "Addition",
     Operation.SUB: "Subtraction",
@@ -72,3 +76,12 @@ def format_subject(summary: Summary) -> str:
     score = f"{summary.correct_count}/{summary.settings.problem_count} ({summary.score_percent}%)"
     operation_name = OPERATION_NAMES[summary.settings.operation].lower()
     return f"{summary.first_name} scored {score} in {operation_name}"
+
+
+def format_pdf_filename(summary: Summary) -> str:
+    """Keep the first name in its own script, which Werkzeug's `secure_filename` would erase."""
+    sanitized_name = "".join(
+        character if unicodedata.category(character).startswith(FILENAME_CATEGORIES) else " "
+        for character in summary.first_name
+    )
+    return "_".join(["SumTick", *sanitized_name.split(), f"{summary.test_date}.pdf"])

@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 
 from flask import current_app, render_template
 from flask_mail import Message
-from werkzeug.utils import secure_filename
 
 from sumtick.attachment_files import get_attachment_path
 from sumtick.mail import formatting
@@ -46,7 +45,7 @@ def build_results_message(email: Email, recipient: Recipient) -> Message:
     message.reply_to = email.adult.address
     if email.attachment:
         message.attach(
-            filename=secure_filename(f"SumTick {summary.first_name} {summary.test_date}.pdf"),
+            filename=formatting.format_pdf_filename(summary),
             content_type="application/pdf",
             data=get_attachment_path(email.attachment.id).read_bytes(),
         )
