@@ -7,8 +7,8 @@ const DEV_PORTS = { api: 4000, smtp: 4025, inbox: 4080 };
 const E2E_PORTS = { api: 4100, smtp: 4125, inbox: 4180 };
 
 // A URL without a host uses the Unix socket, where a stock PostgreSQL asks for no password.
-const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///sumtick_dev';
-const REDIS_URL = process.env.REDIS_URL || `redis://${LOOPBACK_HOST}:6379/12`;
+const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///';
+const REDIS_URL = process.env.REDIS_URL || `redis://${LOOPBACK_HOST}:6379`;
 
 /** Returns the host under which a phone on the same network reaches this computer. */
 function getLanHost() {
@@ -42,8 +42,9 @@ function getDevSettings() {
     shouldResetData: false,
     environment: {
       ...buildCommonEnvironment(DEV_PORTS),
-      DATABASE_URL,
-      REDIS_URL,
+      // The test login is public, so it must never reach the database that DATABASE_URL names.
+      DATABASE_URL: replaceUrlPath(DATABASE_URL, '/sumtick_dev'),
+      REDIS_URL: replaceUrlPath(REDIS_URL, '/12'),
       PUBLIC_URL: `http://${lanHost}:${DEV_PORTS.api}`,
       APP_LINK_BASE: process.env.APP_LINK_BASE || `exp://${lanHost}:${EXPO_PORT}/--/sign-in`,
       ATTACHMENT_DIRECTORY: 'instance/dev-attachments',
