@@ -68,12 +68,20 @@ def test_html_shows_each_problem_with_its_color_and_symbol(deliver_message):
     tiles = re.findall(r'align="center" style="background:(#\w+)[^>]*>(.*?)</td>', html, re.DOTALL)
 
     assert [(color, Markup(content).striptags()) for color, content in tiles] == [
-        ("#DCFCE7", "400 ÷ 20 20 ✓"),
-        ("#FEE2E2", "40 − 20 0 ✕"),
-        ("#FEE2E2", "6 × 7 — ✕"),
-        ("#FEF08A", "9 + 6 16 15 ✎"),
-        ("#FEF08A", "1 + 2 3 ✎"),
+        ("#DCFCE7", "400 ÷ 20 20\N{NBSP}✓"),
+        ("#FEE2E2", "40 − 20 0\N{NBSP}✕"),
+        ("#FEE2E2", "6 × 7 —\N{NBSP}✕"),
+        ("#FEF08A", "9 + 6 16 15\N{NBSP}✎"),
+        ("#FEF08A", "1 + 2 3\N{NBSP}✎"),
     ]
+
+
+def test_html_has_three_problems_per_row(deliver_message):
+    html = get_body(deliver_message(summary=build_summary(MIXED_PROBLEMS)), "html")
+
+    tile_counts = [row.count('role="img"') for row in html.split("<tr>") if 'role="img"' in row]
+
+    assert tile_counts == [3, 2]
 
 
 def test_html_strikes_the_first_answer_of_a_corrected_problem(deliver_message):

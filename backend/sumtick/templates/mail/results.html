@@ -21,12 +21,13 @@
 {% endmacro %}
 
 {% macro problem_tile(problem) %}
-<td class="{{ problem.state }}" align="center" style="{{ theme.state_colors[problem.state] }};padding:7px 2px;border-radius:12px;overflow-wrap:normal">
+<td class="{{ problem.state }}" align="center" style="{{ theme.state_colors[problem.state] }};padding:7px 5px;border-radius:12px;overflow-wrap:normal">
   <div style="font-size:12px;white-space:nowrap">{{ formatting.format_question(problem) }}</div>
   {% if problem.state == "corrected" and problem.given is not none %}
   <s style="font-size:12px">{{ problem.given }}</s>
   {% endif %}
-  <b style="font-size:17px;font-weight:900">{{ formatting.format_latest_answer(problem) }}</b>
+  <b style="font-size:17px;font-weight:900">{{ formatting.format_latest_answer(problem) }}</b>&nbsp;
+  {#- No line break separates the answer from its symbol. -#}
   <span role="img" aria-label="{{ formatting.STATE_LABELS[problem.state] }}" style="font-size:12px">{{ formatting.STATE_SYMBOLS[problem.state] }}</span>
 </td>
 {% endmacro %}
@@ -75,7 +76,8 @@
     {% endfor %}
   </div>
   {% call theme.table(spacing=4) %}
-  {% for row in summary.problems | batch(4) %}
+  {# At 320 px, a fourth column is too narrow for 400 ÷ 20 or a corrected answer. #}
+  {% for row in summary.problems | batch(3) %}
   <tr>{% for problem in row %}{{ problem_tile(problem) }}{% endfor %}</tr>
   {% endfor %}
   {% endcall %}
