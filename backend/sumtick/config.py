@@ -30,7 +30,7 @@ DATABASE_ENGINE_OPTIONS = {
         "options": "-c lock_timeout=10s",
     },
 }
-POSITIVE = validate.Range(min=0, min_inclusive=False)
+POSITIVE_NUMBER_VALIDATOR = validate.Range(min=0, min_inclusive=False)
 
 
 class ConfigError(Exception):
@@ -49,7 +49,7 @@ class EnvironmentSchema(Schema):
     )
     SMTP_USERNAME = fields.String(load_default="")
     SMTP_PASSWORD = fields.String(load_default="")
-    SMTP_TIMEOUT_SECONDS = fields.Float(load_default=20, validate=POSITIVE)
+    SMTP_TIMEOUT_SECONDS = fields.Float(load_default=20, validate=POSITIVE_NUMBER_VALIDATOR)
     SENDER_ADDRESS = EmailAddress(required=True)
     APP_LINK_BASE = fields.String(
         load_default="sumtick://sign-in",
@@ -58,7 +58,7 @@ class EnvironmentSchema(Schema):
     ATTACHMENT_DIRECTORY = fields.String(load_default="instance/attachments")
     CORS_ORIGINS = fields.String(load_default="")
     TRUSTED_PROXY_COUNT = fields.Integer(load_default=0, validate=validate.Range(min=0))
-    FIRST_RETRY_DELAY_SECONDS = fields.Float(load_default=30, validate=POSITIVE)
+    FIRST_RETRY_DELAY_SECONDS = fields.Float(load_default=30, validate=POSITIVE_NUMBER_VALIDATOR)
     SCHEDULE_INTERVAL_SECONDS = fields.Float(load_default=15, validate=validate.Range(0.1, 60))
 
 

@@ -1,4 +1,4 @@
-"""A request to sign in by email. Its link token and its code are two keys to the same row."""
+"""A request to sign in by email. Verifying either its link token or its code deletes the row."""
 
 import hmac
 import secrets
