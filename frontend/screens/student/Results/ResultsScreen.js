@@ -37,7 +37,7 @@ export default function ResultsScreen({ navigation, route }) {
   // The stored test includes the corrections that the student makes in Review.
   const test = useTest(testParams) ?? endedTest;
   const openAdultScreen = useAdultNavigation();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isTablet } = useLayout();
   const [isInputEnabled, setIsInputEnabled] = useState(endedTest.endedBy === 'user');
 
   useEffect(() => {
@@ -94,7 +94,7 @@ export default function ResultsScreen({ navigation, route }) {
         <AppText role="heading" variant="label" tone="neutral" style={styles.answersTitle}>
           Your answers
         </AppText>
-        <ProblemGrid problems={test.problems} screenMaxWidth={GRID_MAX_WIDTH} />
+        <ProblemGrid problems={test.problems} isLarge={isTablet} screenMaxWidth={GRID_MAX_WIDTH} />
       </Card>
     </Screen>
   );
