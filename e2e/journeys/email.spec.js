@@ -72,11 +72,11 @@ test('a new adult signs in with the emailed link, which launches the app', async
   const { text } = await requestSignInEmail(page);
 
   await page.goto(text.match(/http\S+/)[0]);
-  const appLink = await page.getByRole('link', { name: /Open SumTick/ }).getAttribute('href');
-  await page.route('**/sign-in?*', async (route) =>
-    route.fulfill({ response: await page.request.get('/') }),
+  const appLink = new URL(
+    await page.getByRole('link', { name: 'Open SumTick' }).getAttribute('href'),
   );
-  await page.goto(`${appLink}&${API_QUERY}`);
+  // The static preview serves only its root path, so the link's path goes in the fragment.
+  await page.goto(`/?${API_QUERY}#${appLink.pathname}${appLink.search}`);
 
   await expect(page.getByText("You're signed in.")).toBeVisible();
 });
