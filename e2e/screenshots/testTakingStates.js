@@ -8,11 +8,15 @@ const {
 
 const resumeTest = (page) => pressButtons(page, "Resume Mia's test");
 
+async function pauseClock(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+}
+
 /** Submits `digits` with timers paused, so that the feedback stays on screen. */
 async function showFeedback(page, digits) {
   await resumeTest(page);
   await page.keyboard.type(digits);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await pauseClock(page);
   await page.keyboard.press('Enter');
 }
 
@@ -25,6 +29,16 @@ module.exports = {
   'profiles-resume': { query: 'data=interrupted' },
   'profiles-unreadable-record': { query: 'data=interrupted&storage=corrupt' },
   'gate-lock': { query: 'data=family', open: (page) => pressButtons(page, 'Manage') },
+  'gate-holding': {
+    query: 'data=family',
+    async open(page) {
+      await pressButtons(page, 'Manage');
+      await page.getByLabel('Grown-up lock').hover();
+      await pauseClock(page);
+      await page.mouse.down();
+      await page.clock.runFor(1000);
+    },
+  },
   'gate-wrong-answer': {
     query: 'data=family',
     async open(page) {

@@ -12,10 +12,10 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Continue to the quest
 export default function LongPressLock({ onComplete }) {
   const styles = useStyles();
   const { secondary } = useColors();
-  const [fraction] = useState(() => new Animated.Value(0));
+  const [progress] = useState(() => new Animated.Value(0));
 
   function handlePressIn() {
-    Animated.timing(fraction, {
+    Animated.timing(progress, {
       toValue: 1,
       duration: GATE_HOLD_MS,
       easing: Easing.linear,
@@ -35,9 +35,9 @@ export default function LongPressLock({ onComplete }) {
       onAccessibilityAction={onComplete}
       onAccessibilityTap={onComplete}
       onPressIn={handlePressIn}
-      onPressOut={() => fraction.setValue(0)}
+      onPressOut={() => progress.setValue(0)}
     >
-      <AnimatedProgressRing size={148} strokeWidth={10} fraction={fraction} color={secondary}>
+      <AnimatedProgressRing size={148} strokeWidth={10} progress={progress} color={secondary}>
         <View style={styles.circle}>
           <Icon name="lock-closed" size={48} tone="secondary" />
         </View>

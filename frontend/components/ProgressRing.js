@@ -1,4 +1,5 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useColors } from '../theme';
@@ -29,8 +30,17 @@ export default function ProgressRing({ size, strokeWidth, fraction, color, track
   );
 }
 
-/** Accepts an Animated value as `fraction`. It needs the JavaScript driver. */
-export const AnimatedProgressRing = Animated.createAnimatedComponent(ProgressRing);
+/** Fills to `fraction` as the Animated value `progress` (JavaScript driver) goes from 0 to 1. */
+export function AnimatedProgressRing({ progress, fraction = 1, ...ringProps }) {
+  const [progressValue, setProgressValue] = useState(0);
+
+  useEffect(() => {
+    const listenerId = progress.addListener(({ value }) => setProgressValue(value));
+    return () => progress.removeListener(listenerId);
+  }, [progress]);
+
+  return <ProgressRing fraction={fraction * progressValue} {...ringProps} />;
+}
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },

@@ -5,8 +5,8 @@ import { useConfirmationStore } from '../stores';
 
 /**
  * Asks for confirmation before the screen closes while `hasChanges` is true. Returns
- * `confirmDiscard`, which asks the same question, and `saveAndClose(save)`, which calls `save` at
- * most once and closes the screen without asking.
+ * `confirmDiscard`, which asks the same question, and `saveAndClose(save, close)`, which calls
+ * `save` at most once and then `close` (by default, going back) without asking.
  */
 export default function useUnsavedChangesGuard(hasChanges) {
   const navigation = useNavigation();

@@ -10,13 +10,13 @@ export function createOutboxSender({ services, database, stores }) {
   let wasOffline = false;
   let retryTimer = null;
 
-  const getIsOnline = () => stores.networkStore.getState().isConnected;
+  const isConnected = () => stores.networkStore.getState().isConnected;
   const hasUnsavedChanges = () => stores.storageStatusStore.getState().unsavedKind !== null;
 
-  async function attemptMessage(message) {
+  async function attemptSubmission(message) {
     const isRemoved = () =>
       !stores.outboxStore.getState().messages.some(({ id }) => id === message.id);
-    wasOffline = getIsOnline() === false;
+    wasOffline = isConnected() === false;
     try {
       const { emailId } = await sendAuthorized((token) =>
         submitMessage(services, { token, message, isRemoved }),
@@ -37,7 +37,7 @@ export function createOutboxSender({ services, database, stores }) {
     if (hasUnsavedChanges() || !listOwnMessages(stores).some(({ id }) => id === message.id)) {
       updateMessage(message.id, (current) => ({ ...current, status: 'queued' }));
     } else {
-      await attemptMessage(message);
+      await attemptSubmission(message);
     }
     isSending = false;
     sendDueMessages();
@@ -50,7 +50,7 @@ export function createOutboxSender({ services, database, stores }) {
       return;
     }
     const delaysMs = queuedMessages.map((message) =>
-      getRetryDelayMs(message, { nowMs: Date.now(), isOnline: getIsOnline() }),
+      getRetryDelayMs(message, { nowMs: Date.now(), isOnline: isConnected() }),
     );
     if (delaysMs.includes(0)) {
       sendMessage(queuedMessages[delaysMs.indexOf(0)]);

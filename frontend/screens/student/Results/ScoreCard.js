@@ -1,4 +1,4 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -34,7 +34,8 @@ export default function ScoreCard({ test, profile }) {
       <AnimatedProgressRing
         size={isNarrow ? 96 : 120}
         strokeWidth={isNarrow ? 10 : 12}
-        fraction={Animated.multiply(progress, percent / 100)}
+        progress={progress}
+        fraction={percent / 100}
         trackColor={surface}
       >
         <Numeral fontSize={isNarrow ? 22 : 28}>{percent}%</Numeral>
